@@ -1,0 +1,3 @@
+module netloft/server
+
+go 1.26.0
