@@ -1,0 +1,48 @@
+// These packages ship only ES modules or Flow, so Babel must transform them.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+
+function createNativeProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transformIgnorePatterns,
+    // The preset's fetch and XMLHttpRequest are stubs, so the tests use these packages' Node builds.
+    moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeTests.ts'],
+  };
+}
+
+const BOTH_PLATFORM_TESTS = [
+  '<rootDir>/src/device/**/*.test.{ts,tsx}',
+  '<rootDir>/tests/acceptance/**/*.test.tsx',
+];
+
+module.exports = {
+  globalSetup: '<rootDir>/tests/support/globalSetup.ts',
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,dev,tests,bench}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/device/'],
+      transformIgnorePatterns,
+    },
+    createNativeProject('ios', [...BOTH_PLATFORM_TESTS, '<rootDir>/src/**/*.test.tsx']),
+    createNativeProject('android', BOTH_PLATFORM_TESTS),
+  ],
+};
