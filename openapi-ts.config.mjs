@@ -1,22 +1,8 @@
 import { defineConfig } from '@hey-api/openapi-ts';
 
-// The generator expands a discriminator into intersections, whose errors name no field. So the
-// discriminator is taken out before parsing, and createDiscriminatedUnion puts it back.
-const discriminatorsByVariantRef = new Map();
-
-function extractDiscriminator(_name, schema) {
-  if (!schema.discriminator) return;
-  for (const { $ref } of schema.oneOf) {
-    discriminatorsByVariantRef.set($ref, schema.discriminator.propertyName);
-  }
+// The generator expands a discriminator into intersections, which z.discriminatedUnion cannot take.
+function removeDiscriminator(_name, schema) {
   delete schema.discriminator;
-}
-
-function createDiscriminatedUnion({ $, childResults, schemas, symbols }) {
-  const propertyName = discriminatorsByVariantRef.get(schemas[0].$ref);
-  if (!propertyName) return undefined;
-  const variants = $.array(...childResults.map((result) => result.expression));
-  return $(symbols.z).attr('discriminatedUnion').call($.literal(propertyName), variants);
 }
 
 /** Makes `additionalProperties: false` reject unknown fields. */
@@ -29,7 +15,7 @@ function createStrictObject(context) {
 export default defineConfig({
   input: './server/openapi.yaml',
   output: { path: process.env.OPENAPI_OUTPUT_DIRECTORY ?? './src/generated', entryFile: false },
-  parser: { patch: { schemas: extractDiscriminator } },
+  parser: { patch: { schemas: removeDiscriminator } },
   plugins: [
     {
       name: 'zod',
@@ -37,7 +23,7 @@ export default defineConfig({
       definitions: { types: { infer: { name: '{{name}}' } } },
       requests: false,
       responses: false,
-      '~resolvers': { object: createStrictObject, union: createDiscriminatedUnion },
+      '~resolvers': { object: createStrictObject },
     },
   ],
 });

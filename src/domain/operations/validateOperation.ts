@@ -1,7 +1,11 @@
+import * as z from 'zod';
+
 import { zOperation, type ClockPayload, type Operation } from '../../generated/zod.gen';
 import { isInSupportedRange } from '../timestamps';
 import { QUICK_ACTION_RULES } from '../transitions';
 import { RuleError } from './RuleError';
+
+const operationSchema = z.discriminatedUnion('op', zOperation.options);
 
 const DATE_FIELD_NAMES = new Set([
   'at',
@@ -12,6 +16,16 @@ const DATE_FIELD_NAMES = new Set([
   'initialTestAt',
   'initialTreatmentAt',
 ]);
+
+function getFieldName([issue]: z.core.$ZodIssue[]): string | undefined {
+  if (issue?.code === 'unrecognized_keys') return issue.keys[0];
+  if (issue?.code === 'invalid_union' && issue.path[0] === 'payload') {
+    // An event payload has one list of issues per event type. The sent type's list names the field.
+    const issues = issue.errors.find((list) => list.every(({ path }) => path[0] !== 'type'));
+    return issues ? (getFieldName(issues) ?? 'payload') : 'type';
+  }
+  return issue?.path.at(-1)?.toString();
+}
 
 function findOutOfRangeDateField(operation: Operation): string | undefined {
   if (!isInSupportedRange(operation.createdAt)) return 'createdAt';
@@ -39,12 +53,8 @@ function findInconsistentField({ op, payload }: Operation): string | undefined {
 
 /** Checks `input` against the API's shapes and limits. Throws a RuleError that names the field. */
 export function validateOperation(input: unknown): Operation {
-  const result = zOperation.safeParse(input);
-  if (!result.success) {
-    const [issue] = result.error.issues;
-    const fieldName = issue?.code === 'unrecognized_keys' ? issue.keys[0] : issue?.path.at(-1);
-    throw new RuleError('validation_failed', fieldName?.toString());
-  }
+  const result = operationSchema.safeParse(input);
+  if (!result.success) throw new RuleError('validation_failed', getFieldName(result.error.issues));
   const fieldName = findOutOfRangeDateField(result.data) ?? findInconsistentField(result.data);
   if (fieldName !== undefined) throw new RuleError('validation_failed', fieldName);
   return result.data;
