@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ButtonAction } from './Button';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+import { theme } from '../../theme/theme';
+
+export type HeaderAction = Required<ButtonAction>;
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Omitted on a tab's screen, whose title is larger. */
+  onBack?: () => void;
+  headerActions?: readonly HeaderAction[];
+}
+
+// The header never scrolls away, so its text grows less than the content's.
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+export function ScreenHeader({ title, subtitle, onBack, headerActions = [] }: ScreenHeaderProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + theme.space.sm }]}>
+      {onBack && <IconButton label="Back" icon="arrow-back" color="onAccent" onPress={onBack} />}
+      <View style={[styles.titles, !onBack && styles.titlesWithoutBack]}>
+        <ThemedText
+          role="heading"
+          font={onBack ? 'heading2' : 'heading1'}
+          color="onAccent"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {title}
+        </ThemedText>
+        {subtitle ? (
+          <ThemedText
+            font="small"
+            color="onAccentSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
+            {subtitle}
+          </ThemedText>
+        ) : null}
+      </View>
+      {headerActions.map((action) => (
+        <IconButton key={action.label} {...action} color="onAccent" />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: theme.space.xs,
+    paddingBottom: theme.space.sm,
+    backgroundColor: theme.color.accent,
+  },
+  titles: { flex: 1, justifyContent: 'center', minHeight: theme.size.control },
+  titlesWithoutBack: { paddingHorizontal: theme.space.md, paddingVertical: theme.space.xs },
+});

@@ -1,0 +1,32 @@
+import { Text, type TextProps } from 'react-native';
+
+import { theme, type ColorName, type FontName } from '../../theme/theme';
+
+interface ThemedTextProps extends TextProps {
+  font?: FontName;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function ThemedText({
+  font = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: ThemedTextProps) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        theme.font[font],
+        { color: theme.color[color] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}
