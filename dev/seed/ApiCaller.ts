@@ -8,12 +8,20 @@ import { RecordsBuilder } from '../../src/domain/records/RecordsBuilder';
 import {
   zBatchResponse,
   zSyncPage,
+  type EventPayload,
   type Operation,
   type OperationResult,
   type SyncPage,
 } from '../../src/generated/zod.gen';
 
 const MAX_BATCH_SIZE = 500;
+
+type ToEventInput<Payload> = Payload extends EventPayload
+  ? Omit<Payload, 'id' | 'netId' | 'at'>
+  : never;
+
+/** An event's type and the fields of that type. */
+export type EventInput = ToEventInput<EventPayload>;
 
 export interface HttpResponse {
   status: number;

@@ -8,21 +8,16 @@ import {
   registerAccount,
   type AccountFields,
 } from '../../dev/seed/accountFlows';
-import { ApiCaller, createOperation } from '../../dev/seed/ApiCaller';
+import { ApiCaller, createOperation, type EventInput } from '../../dev/seed/ApiCaller';
 import type { OperationInput } from '../../src/domain/operations/types';
 import type { FarmRecords } from '../../src/domain/records/farmRecords';
 import {
   zOperationResponse,
-  type EventPayload,
   type Net,
   type NetCreatePayload,
   type Role,
   type Tokens,
 } from '../../src/generated/zod.gen';
-
-type ToEventInput<Payload> = Payload extends EventPayload
-  ? Omit<Payload, 'id' | 'at'> & { at?: string }
-  : never;
 
 export interface TestMember extends AccountFields {
   id: string;
@@ -42,7 +37,7 @@ export interface TestFarm<Server extends TestServer = TestServer> {
   /** By default N-001, clean, at the cage. */
   createNet: (fields?: Partial<NetCreatePayload> & { tagUid?: string }) => Promise<Net>;
   /** Returns the event's id. `at` defaults to now. */
-  createEvent: (role: Role, input: ToEventInput<EventPayload>) => Promise<string>;
+  createEvent: (role: Role, input: EventInput & { netId: string; at?: string }) => Promise<string>;
   /** The records that `role` can see, by default the manager. */
   pullRecords: (role?: Role) => Promise<FarmRecords>;
 }
