@@ -10,9 +10,7 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/netlof
 
 function readEnvFile(): NodeJS.Dict<string> {
   const envPath = path.join(PROJECT_ROOT, '.env');
-  return existsSync(envPath)
-    ? (parseEnv(readFileSync(envPath, 'utf8')) as NodeJS.Dict<string>)
-    : {};
+  return existsSync(envPath) ? parseEnv(readFileSync(envPath, 'utf8')) : {};
 }
 
 // pg and pgx choose different defaults for a missing host, user or database.

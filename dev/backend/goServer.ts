@@ -5,6 +5,7 @@ import { createInterface } from 'node:readline';
 import * as z from 'zod';
 
 import { DEV_ORIGINS, LOOPBACK_HOST } from './addresses';
+import { manageProcess, type ManagedProcess } from './childProcess';
 import { SERVER_BINARY_PATH } from './goToolchain';
 import type { Mail } from './Mailbox';
 import { SetupError } from './SetupError';
@@ -24,12 +25,9 @@ interface GoServerOptions {
   onErrorLog?: (line: string) => void;
 }
 
-export interface GoServer {
+interface GoServer extends ManagedProcess {
   baseUrl: string;
   processId: number;
-  /** Resolves with the exit status and the last log lines when the process has ended. */
-  exitReport: Promise<string>;
-  stop: () => Promise<void>;
 }
 
 /** Returns undefined for output that is not a structured log line, such as a panic. */
@@ -61,13 +59,8 @@ export async function spawnGoServer(options: GoServerOptions): Promise<GoServer>
   });
 
   const logLines: string[] = [];
-  child.on('error', (error) => logLines.push(error.message));
-  const exitReport = new Promise<string>((resolve) => {
-    child.on('close', (status, signal) => {
-      const summary = `${binaryPath} ended: exit status ${String(status ?? signal)}`;
-      resolve([summary, ...logLines].join('\n'));
-    });
-  }).finally(smtpSink.stop);
+  const { exit, stop } = manageProcess(child, binaryPath, () => logLines);
+  child.on('close', smtpSink.stop);
 
   const address = await new Promise<string>((resolve, reject) => {
     const handleLogLine = (line: string) => {
@@ -79,17 +72,14 @@ export async function spawnGoServer(options: GoServerOptions): Promise<GoServer>
     };
     createInterface(child.stdout).on('line', handleLogLine);
     createInterface(child.stderr).on('line', handleLogLine);
-    void exitReport.then((report) => reject(new SetupError(report)));
+    exit.then(() => reject(new SetupError(`${binaryPath} ended before listening`)), reject);
   });
 
   return {
     // `address` can be a wildcard such as [::]:8080, so only its port is used.
     baseUrl: `http://${LOOPBACK_HOST}${address.slice(address.lastIndexOf(':'))}`,
     processId: z.number().parse(child.pid),
-    exitReport,
-    stop: async () => {
-      child.kill('SIGTERM');
-      await exitReport;
-    },
+    exit,
+    stop,
   };
 }

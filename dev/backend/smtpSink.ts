@@ -9,7 +9,7 @@ import type { Mail } from './Mailbox';
 
 interface SmtpSink {
   url: string;
-  stop: () => Promise<void>;
+  stop: () => void;
 }
 
 /** Accepts mail on a free loopback port, and passes it to `onMail` instead of delivering it. */
@@ -34,6 +34,6 @@ export async function startSmtpSink(onMail: (mail: Mail) => void): Promise<SmtpS
   await once(listener, 'listening');
   return {
     url: `smtp://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`,
-    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+    stop: () => smtpServer.close(),
   };
 }

@@ -38,17 +38,13 @@ export async function startGoServer(
     throw error;
   });
 
-  let isStopRequested = false;
-  void server.exitReport.then((report) => {
-    if (!isStopRequested) console.error(report);
-  });
+  server.exit.catch(console.error);
   return {
     baseUrl: server.baseUrl,
     databaseUrl,
     processId: server.processId,
     readVerificationCode,
     stop: async () => {
-      isStopRequested = true;
       await server.stop();
       await dropDatabase(databaseUrl);
     },
