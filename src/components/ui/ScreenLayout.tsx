@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -29,7 +29,7 @@ export function ScreenLayout({
   ...headerProps
 }: ScreenLayoutProps) {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   return (
     <View
       style={[

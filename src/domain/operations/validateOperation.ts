@@ -5,7 +5,7 @@ import { isInSupportedRange } from '../timestamps';
 import { QUICK_ACTION_RULES } from '../transitions';
 import { RuleError } from './RuleError';
 
-const operationSchema = z.discriminatedUnion('op', zOperation.options);
+export const operationSchema = z.discriminatedUnion('op', zOperation.options);
 
 const DATE_FIELD_NAMES = new Set([
   'at',

@@ -1,0 +1,23 @@
+import type { FarmRecords, RecordChanges } from './farmRecords';
+
+export function countRows(changes: RecordChanges): number {
+  return Object.values(changes).reduce((rowCount, rows) => rowCount + rows.length, 0);
+}
+
+export function listRowsWithoutEvents(records: FarmRecords): RecordChanges {
+  return {
+    organisations: [...records.organisations.values()],
+    members: [...records.members.values()],
+    invitations: [...records.invitations.values()],
+    sites: [...records.sites.values()],
+    locations: [...records.locations.values()],
+    nets: [...records.nets.values()],
+    tasks: [...records.tasks.values()],
+    shifts: [...records.shifts.values()],
+    alerts: [...records.alerts.values()],
+  };
+}
+
+export function listRows(records: FarmRecords): RecordChanges {
+  return { ...listRowsWithoutEvents(records), events: [...records.eventsByNetId.values()].flat() };
+}

@@ -1,0 +1,23 @@
+import type { Credentials } from './credentials';
+import type { ApiClient } from '../../api/createApiClient';
+import type { CacheStorage } from '../cache/CacheStorage';
+import type { OutboxStorage } from '../outbox/OutboxStorage';
+import type { SerialQueue } from '../SerialQueue';
+import type { SyncLoop } from '../sync/SyncLoop';
+
+/** The objects that belong to one signed-in member, and are discarded when the session ends. */
+export interface MemberSession {
+  credentials: Credentials;
+  api: ApiClient;
+  abortController: AbortController;
+  cacheStorage: CacheStorage;
+  outboxStorage: OutboxStorage;
+  /** Orders the user's changes to the outbox, so that each one sees those before it. */
+  outboxQueue: SerialQueue;
+  syncLoop: SyncLoop;
+}
+
+export function requireSession({ session }: { session?: MemberSession }): MemberSession {
+  if (!session) throw new Error('no member session is active');
+  return session;
+}

@@ -1,0 +1,89 @@
+import { AdaptiveSize } from './AdaptiveSize';
+import type { SyncContext } from './SyncContext';
+import { pullProgressed } from './syncSlice';
+import { EMPTY_RECORDS, type FarmRecords } from '../../domain/records/farmRecords';
+import { countRows } from '../../domain/records/recordChanges';
+import { RecordsBuilder } from '../../domain/records/RecordsBuilder';
+import type { SyncPage } from '../../generated/zod.gen';
+import { pullCompleted } from '../cache/cacheSlice';
+import { EMPTY_MANIFEST, type Manifest } from '../cache/CacheStorage';
+import type { SyncTime } from '../cache/SyncTime';
+import { selectAcceptedEntries } from '../outbox/outboxSlice';
+
+const MAX_PAGE_SIZE = 5000;
+
+/** Pages that screens cannot see yet, because an event can arrive before its net. */
+interface StagedPull {
+  manifest: Manifest;
+  builder: RecordsBuilder;
+  rowCount: number;
+}
+
+function createStagedPull(manifest: Manifest, cachedRecords: FarmRecords): StagedPull {
+  const base = manifest.cursor === undefined ? EMPTY_RECORDS : cachedRecords;
+  return { manifest, builder: new RecordsBuilder(base), rowCount: 0 };
+}
+
+export class ChangePuller {
+  readonly pageSize = new AdaptiveSize(MAX_PAGE_SIZE);
+  /** Kept after a failure, so that a long pull on a poor link resumes where it stopped. */
+  private stagedPull: StagedPull | undefined;
+
+  constructor(private readonly context: SyncContext) {}
+
+  /** Pulls to the last page, then updates the cache and removes the accepted entries. */
+  async pullChanges(): Promise<void> {
+    const { cacheStorage, dispatch, getState } = this.context;
+    this.stagedPull ??= createStagedPull(cacheStorage.manifest, getState().cache.records);
+    let pageRequest = this.requestPage(this.stagedPull.manifest.cursor);
+    for (;;) {
+      const { page, syncTime } = await pageRequest;
+      if (page.hasMore) {
+        // The next page downloads while this one is stored. Its error surfaces at the await above.
+        pageRequest = this.requestPage(page.cursor);
+        pageRequest.catch(() => undefined);
+      }
+      if (page.isCacheReset) this.stagedPull = createStagedPull(EMPTY_MANIFEST, EMPTY_RECORDS);
+      await this.stagePage(this.stagedPull, page);
+      if (!page.hasMore) return this.commitPull(this.stagedPull, syncTime);
+      dispatch(pullProgressed(this.stagedPull.rowCount));
+    }
+  }
+
+  private async requestPage(cursor: string | undefined) {
+    const limit = this.pageSize.value;
+    try {
+      const page = await this.context.api.getSyncPage(cursor, limit);
+      this.pageSize.recordSuccess();
+      const serverTimeMs = Date.parse(page.serverTime);
+      const clockOffsetMs = serverTimeMs - this.context.services.clock.getTime();
+      return { page, syncTime: { serverTimeMs, clockOffsetMs } };
+    } catch (error) {
+      this.pageSize.recordFailure(limit);
+      throw error;
+    }
+  }
+
+  private async stagePage(stagedPull: StagedPull, page: SyncPage): Promise<void> {
+    stagedPull.manifest = await this.context.cacheStorage.stagePage(stagedPull.manifest, page);
+    stagedPull.builder.upsert(page.records);
+    stagedPull.rowCount += countRows(page.records);
+  }
+
+  private async commitPull(stagedPull: StagedPull, syncTime: SyncTime): Promise<void> {
+    const { cacheStorage, outboxStorage, dispatch, getState } = this.context;
+    // Unchanged records keep their identity, so that an empty pull renders nothing.
+    const records = stagedPull.rowCount > 0 ? stagedPull.builder.records : getState().cache.records;
+    await cacheStorage.commitManifest(stagedPull.manifest, records);
+    this.stagedPull = undefined;
+
+    // Pushes and pulls never overlap, so the last page holds the effect of every accepted entry.
+    const acceptedEntries = selectAcceptedEntries(getState());
+    const acceptedSequences = acceptedEntries.map((entry) => entry.sequence);
+    dispatch(pullCompleted({ records, syncTime, acceptedSequences }));
+
+    await outboxStorage.removeEntries(acceptedEntries);
+    await cacheStorage.saveSyncTime(syncTime);
+    await cacheStorage.removeUnreferencedChunks();
+  }
+}

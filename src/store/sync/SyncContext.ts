@@ -1,0 +1,17 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import type { ApiClient } from '../../api/createApiClient';
+import type { Services } from '../../services/Services';
+import type { CacheStorage } from '../cache/CacheStorage';
+import type { OutboxStorage } from '../outbox/OutboxStorage';
+import type { RootState } from '../rootReducer';
+
+export interface SyncContext {
+  memberId: string;
+  api: ApiClient;
+  cacheStorage: CacheStorage;
+  outboxStorage: OutboxStorage;
+  services: Services;
+  dispatch: Dispatch;
+  getState: () => RootState;
+}
