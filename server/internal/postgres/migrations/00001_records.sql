@@ -32,6 +32,7 @@ CREATE TABLE members (
     name          text NOT NULL,
     email         text NOT NULL UNIQUE,
     password_hash text NOT NULL,
+    token_version integer NOT NULL DEFAULT 0,
     role          text,
     active        boolean NOT NULL DEFAULT true,
     push_token    text,
@@ -69,6 +70,7 @@ CREATE TABLE nets (
     id                      uuid NOT NULL,
     org_id                  uuid NOT NULL,
     code                    text NOT NULL,
+    normalized_code         text NOT NULL,
     tag_uid                 text,
     name                    text,
     material                text,
@@ -103,8 +105,8 @@ CREATE TABLE nets (
     FOREIGN KEY (site_id, org_id) REFERENCES sites,
     FOREIGN KEY (location_id, org_id) REFERENCES locations
 );
--- The ICU collation lower-cases non-ASCII letters as JavaScript does, whatever the database's locale.
-CREATE UNIQUE INDEX nets_code ON nets (lower(code COLLATE "und-x-icu"), org_id);
+-- The server computes normalized_code, because lower() depends on the database's locale.
+CREATE UNIQUE INDEX nets_code ON nets (normalized_code, org_id);
 CREATE UNIQUE INDEX nets_tag_uid ON nets (tag_uid, org_id);
 CREATE INDEX nets_location ON nets (location_id, org_id);
 CREATE INDEX nets_revision ON nets (org_id, revision) WHERE revision IS NOT NULL;
@@ -194,3 +196,31 @@ CREATE TABLE shifts (
 );
 CREATE UNIQUE INDEX shifts_open ON shifts (member_id) WHERE out_at IS NULL;
 CREATE INDEX shifts_revision ON shifts (org_id, revision) WHERE revision IS NOT NULL;
+
+CREATE TABLE alerts (
+    id        uuid NOT NULL,
+    org_id    uuid NOT NULL,
+    member_id uuid NOT NULL,
+    kind      text NOT NULL,
+    at        timestamptz NOT NULL,
+    text      text NOT NULL,
+    revision  bigint NOT NULL,
+    PRIMARY KEY (id, org_id),
+    FOREIGN KEY (member_id, org_id) REFERENCES members (id, org_id)
+);
+CREATE INDEX alerts_revision ON alerts (org_id, revision) WHERE revision IS NOT NULL;
+
+-- The last organisation-local day on which each member was sent a due summary.
+CREATE TABLE due_summaries (
+    member_id uuid PRIMARY KEY REFERENCES members,
+    sent_date date NOT NULL
+);
+
+-- The result of every operation, for idempotent retries. error is NULL for an accepted operation. It is
+-- json because jsonb rejects \u0000, which an unknown field's name can contain.
+CREATE TABLE outcomes (
+    operation_id uuid NOT NULL,
+    member_id    uuid NOT NULL REFERENCES members,
+    error        json,
+    PRIMARY KEY (operation_id, member_id)
+);

@@ -1,0 +1,25 @@
+package postgres
+
+import (
+	"context"
+
+	"netloft/server/internal/domain"
+)
+
+// ListMembersWithoutDueSummary returns the members who were sent no due summary on date or later.
+func (tx *Tx) ListMembersWithoutDueSummary(ctx context.Context, orgID, date string) ([]domain.Member, error) {
+	return queryRows(ctx, tx, membersTable.listFields, membersTable.selectSQL+allRows+`
+		AND NOT EXISTS (SELECT FROM due_summaries WHERE member_id = members.id AND sent_date >= $2)`,
+		orgID, date)
+}
+
+func (tx *Tx) ListUnarchivedNets(ctx context.Context, orgID string) ([]domain.Net, error) {
+	return queryRows(ctx, tx, netsTable.listFields, netsTable.selectSQL+allRows+" AND NOT archived", orgID)
+}
+
+func (tx *OrganisationTx) RecordDueSummary(memberID, date string) {
+	tx.queue(`
+		INSERT INTO due_summaries (member_id, sent_date) VALUES ($1, $2)
+		ON CONFLICT (member_id) DO UPDATE SET sent_date = $2`,
+		memberID, date)
+}

@@ -1,0 +1,104 @@
+// Package postgres stores all of the server's state.
+package postgres
+
+import (
+	"context"
+	"embed"
+	"errors"
+	"fmt"
+	"io/fs"
+	"sync"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"golang.org/x/sync/semaphore"
+)
+
+const maxConnectionCount = 16
+
+//go:embed migrations/*.sql
+var migrationFiles embed.FS
+
+type Store struct {
+	pool *pgxpool.Pool
+
+	semaphoresMutex   sync.Mutex
+	semaphoresByOrgID map[string]*semaphore.Weighted
+}
+
+// Open connects to databaseURL and applies the pending migrations.
+func Open(ctx context.Context, databaseURL string) (*Store, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		// The cause is left out because it can quote the password.
+		return nil, errors.New("DATABASE_URL is not a valid PostgreSQL connection URL")
+	}
+	config.MaxConns = maxConnectionCount
+	config.ConnConfig.ConnectTimeout = 5 * time.Second
+	config.ConnConfig.RuntimeParams["application_name"] = "netloft"
+	config.ConnConfig.RuntimeParams["DateStyle"] = "ISO"
+	config.ConnConfig.RuntimeParams["lock_timeout"] = "5s"
+	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "15s"
+	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
+		registerTypes(conn.TypeMap())
+		return nil
+	}
+
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := applyMigrations(ctx, pool); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("migrate the database at DATABASE_URL: %w", err)
+	}
+	return &Store{pool: pool, semaphoresByOrgID: map[string]*semaphore.Weighted{}}, nil
+}
+
+// registerTypes maps uuid and date columns to Go strings, and timestamps to UTC.
+func registerTypes(typeMap *pgtype.Map) {
+	textCodec := &pgtype.TextFormatOnlyCodec{Codec: pgtype.TextCodec{}}
+	uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: textCodec}
+	typeMap.RegisterTypes([]*pgtype.Type{
+		uuidType,
+		{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}},
+		{Name: "date", OID: pgtype.DateOID, Codec: textCodec},
+		{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}},
+	})
+}
+
+func applyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
+	const lockRetrySeconds, lockRetryCount = 1, 300
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, lockRetryCount))
+	if err != nil {
+		return err
+	}
+	files, err := fs.Sub(migrationFiles, "migrations")
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, stdlib.OpenDBFromPool(pool), files,
+		goose.WithSessionLocker(locker))
+	if err != nil {
+		return err
+	}
+	_, err = provider.Up(ctx)
+	return errors.Join(err, provider.Close())
+}
+
+// Ping returns ErrUnavailable unless the database answers.
+func (s *Store) Ping(ctx context.Context) error {
+	return s.WithConnection(ctx, func(ctx context.Context, tx *Tx) error {
+		tx.queue("SELECT 1")
+		return nil
+	})
+}
+
+func (s *Store) Close() {
+	s.pool.Close()
+}
