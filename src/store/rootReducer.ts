@@ -2,9 +2,16 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { cacheSlice } from './cache/cacheSlice';
 import { outboxSlice } from './outbox/outboxSlice';
+import { selectionSlice } from './selection/selectionSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 
-export const rootReducer = combineSlices(sessionSlice, cacheSlice, outboxSlice, syncSlice);
+export const rootReducer = combineSlices(
+  sessionSlice,
+  cacheSlice,
+  outboxSlice,
+  syncSlice,
+  selectionSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;

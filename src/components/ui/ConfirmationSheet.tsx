@@ -10,6 +10,7 @@ interface ConfirmationSheetProps {
   message?: string;
   children?: ReactNode;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
   isBusy?: boolean;
@@ -23,6 +24,7 @@ export function ConfirmationSheet({
   message,
   children,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive = false,
   isConfirmDisabled,
   isBusy,
@@ -41,7 +43,7 @@ export function ConfirmationSheet({
         isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
-      <Button label="Cancel" variant="text" onPress={onClose} />
+      <Button label={cancelLabel} variant="text" onPress={onClose} />
     </>
   );
   return (

@@ -20,7 +20,7 @@ export function OptionInput<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+  placeholder,
   emptyMessage,
   footerAction,
   ...groupProps

@@ -9,7 +9,7 @@ import { theme } from '../../theme/theme';
 
 interface PickerButtonProps extends InputGroupProps {
   valueText?: string;
-  placeholder: string;
+  placeholder?: string;
   icon: IconName;
   onPress: () => void;
   /** Offers a clear button while there is a value. */
@@ -19,7 +19,7 @@ interface PickerButtonProps extends InputGroupProps {
 /** Looks like an input, and opens a picker. */
 export function PickerButton({
   valueText,
-  placeholder,
+  placeholder = 'Choose',
   icon,
   onPress,
   onClear,

@@ -60,6 +60,9 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.color.backdrop },
   sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 480,
     flexShrink: 1,
     borderTopLeftRadius: theme.radius.sheet,
     borderTopRightRadius: theme.radius.sheet,

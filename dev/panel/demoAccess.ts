@@ -1,0 +1,40 @@
+import { createApiClient } from '../../src/api/createApiClient';
+import { createAuthClient } from '../../src/api/createAuthClient';
+import { normalizeNetCode } from '../../src/domain/netCodes';
+import type { Role, SyncPage, Tokens } from '../../src/generated/zod.gen';
+import { FakeNetwork } from '../fakes/FakeNetwork';
+import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/demoLogins';
+
+// The panel has its own connection, so it keeps working while the app is switched offline.
+function createPanelNetwork(apiBaseUrl: string): FakeNetwork {
+  return new FakeNetwork(apiBaseUrl, (url) => new WebSocket(url));
+}
+
+export function fetchDemoTokens(apiBaseUrl: string, role: Role): Promise<Tokens> {
+  const email = DEMO_LOGINS.find((login) => login.role === role)?.email ?? '';
+  return createAuthClient(createPanelNetwork(apiBaseUrl)).signIn({
+    email,
+    password: DEMO_PASSWORD,
+  });
+}
+
+/** The UID of the tag on the demo farm's net with `code`, as the server knows it. */
+export async function fetchDemoTagUid(
+  apiBaseUrl: string,
+  code: string,
+): Promise<string | undefined> {
+  const api = createApiClient(createPanelNetwork(apiBaseUrl), {
+    ...(await fetchDemoTokens(apiBaseUrl, 'manager')),
+    signal: new AbortController().signal,
+    onSessionEnd: () => undefined,
+  });
+  let page: SyncPage | undefined;
+  do {
+    page = await api.getSyncPage(page?.cursor, 5000);
+    const net = page.records.nets.find(
+      (row) => normalizeNetCode(row.code) === normalizeNetCode(code),
+    );
+    if (net) return net.tagUid;
+  } while (page.hasMore);
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function AcceptInvitationScreen() {
+  return <ScreenLayout title="AcceptInvitation">{null}</ScreenLayout>;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function CreateAccountScreen() {
+  return <ScreenLayout title="CreateAccount">{null}</ScreenLayout>;
+}

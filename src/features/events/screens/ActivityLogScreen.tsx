@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function ActivityLogScreen() {
+  return <ScreenLayout title="ActivityLog">{null}</ScreenLayout>;
+}

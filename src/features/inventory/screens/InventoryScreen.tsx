@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function InventoryScreen() {
+  return <ScreenLayout title="Inventory">{null}</ScreenLayout>;
+}

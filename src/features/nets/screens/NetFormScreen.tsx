@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function NetFormScreen() {
+  return <ScreenLayout title="NetForm">{null}</ScreenLayout>;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function NetProfileScreen() {
+  return <ScreenLayout title="NetProfile">{null}</ScreenLayout>;
+}

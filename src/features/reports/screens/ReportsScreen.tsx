@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function ReportsScreen() {
+  return <ScreenLayout title="Reports">{null}</ScreenLayout>;
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function SettingsScreen() {
+  return <ScreenLayout title="Settings">{null}</ScreenLayout>;
+}

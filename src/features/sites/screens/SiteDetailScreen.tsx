@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function SiteDetailScreen() {
+  return <ScreenLayout title="SiteDetail">{null}</ScreenLayout>;
+}

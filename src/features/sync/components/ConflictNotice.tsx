@@ -1,0 +1,3 @@
+export function ConflictNotice() {
+  return null;
+}
