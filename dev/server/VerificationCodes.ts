@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 const CODE_LENGTH = 8;
 const MAX_ATTEMPT_COUNT = 5;
 
-/** Single-use codes, keyed by email address or by invitation id. */
+/** Keyed by email address or by invitation id. */
 export class VerificationCodes {
   private readonly entries = new Map<string, { code: string; attemptCount: number }>();
 
@@ -15,12 +15,14 @@ export class VerificationCodes {
   }
 
   /** Returns whether `code` is valid for `key`. A wrong code uses one attempt. */
-  consumeCode(key: string, code: string): boolean {
+  verifyCode(key: string, code: string): boolean {
     const entry = this.entries.get(key);
-    if (!entry) return false;
-    entry.attemptCount += 1;
-    const isValid = entry.code === code;
-    if (isValid || entry.attemptCount === MAX_ATTEMPT_COUNT) this.entries.delete(key);
-    return isValid;
+    if (!entry || entry.attemptCount === MAX_ATTEMPT_COUNT) return false;
+    if (entry.code !== code) entry.attemptCount += 1;
+    return entry.code === code;
+  }
+
+  deleteCode(key: string): void {
+    this.entries.delete(key);
   }
 }

@@ -78,20 +78,22 @@ export function requestEmailCode(state: ServerState, { body }: ApiRequest): ApiR
 
 export function registerAccount(state: ServerState, { body }: ApiRequest): ApiResponse {
   const registration = parseBody(zNormalizedRegistration, body);
-  if (!state.verificationCodes.consumeCode(registration.email, registration.verificationCode)) {
+  if (!state.verificationCodes.verifyCode(registration.email, registration.verificationCode)) {
     throw new ApiError('invalid_verification_code', 'verificationCode');
   }
   if (state.accountsByEmail.has(registration.email)) throw new ApiError('email_taken', 'email');
+  state.verificationCodes.deleteCode(registration.email);
   return startSession(state, createAccount(state, registration));
 }
 
 export function resetPassword(state: ServerState, { body }: ApiRequest): ApiResponse {
   const reset = parseBody(zPasswordResetRequest.extend(NEW_CREDENTIAL_FIELDS), body);
   const account = state.accountsByEmail.get(reset.email);
-  if (!account || !state.verificationCodes.consumeCode(reset.email, reset.verificationCode)) {
+  if (!account || !state.verificationCodes.verifyCode(reset.email, reset.verificationCode)) {
     throw new ApiError('invalid_verification_code', 'verificationCode');
   }
   changePassword(state, requireActiveAccount(account), reset.password);
+  state.verificationCodes.deleteCode(reset.email);
   return startSession(state, account);
 }
 

@@ -24,14 +24,15 @@ export function createAlerts(
     if (event.voidedAt !== undefined) continue;
     const netCode = getNetCode(event.netId);
     if (event.isHistoryOnly) {
-      addAlerts(isManager, 'event_not_applied', `Work recorded on ${netCode} was not applied.`);
+      addAlerts(isManager, 'event_not_applied', `Not applied: work on net ${netCode}.`);
     } else if (event.passed === false) {
-      addAlerts(isManager, 'test_failed', `${netCode} failed its strength test.`);
+      addAlerts(isManager, 'test_failed', `Net ${netCode} failed its strength test.`);
     }
   }
   for (const task of changes.tasks ?? []) {
     if (task.assigneeId === records.tasks.get(task.id)?.assigneeId) continue;
-    const text = `New ${task.type} task on ${getNetCode(task.netId)}.`;
+    const verb = task.type === 'wash' ? 'wash' : 'inspect';
+    const text = `New task: ${verb} net ${getNetCode(task.netId)}.`;
     addAlerts((member) => member.id === task.assigneeId, 'task_assigned', text);
   }
   return alerts;

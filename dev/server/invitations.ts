@@ -78,7 +78,7 @@ export function acceptInvitation(state: ServerState, { body }: ApiRequest): ApiR
   const accepted = state.pendingInvitations.find(
     ({ invitation }) =>
       invitation.email === email &&
-      state.verificationCodes.consumeCode(invitation.id, verificationCode),
+      state.verificationCodes.verifyCode(invitation.id, verificationCode),
   );
   if (!accepted) throw new ApiError('invalid_verification_code', 'verificationCode');
   const account = state.accountsByEmail.get(email) ?? createAccount(state, registration);
@@ -91,6 +91,7 @@ export function acceptInvitation(state: ServerState, { body }: ApiRequest): ApiR
     email,
     role: accepted.invitation.role,
     active: true,
+    pushToken: account.pushToken,
   };
   changePassword(state, account, registration.password);
   account.farm = accepted.farm;

@@ -4,7 +4,7 @@ import { ApiError, parseBody } from './ApiError';
 import { FarmStore } from './FarmStore';
 import {
   authenticateAccount,
-  authenticateMember,
+  findMember,
   type ApiRequest,
   type ApiResponse,
   type ServerState,
@@ -30,19 +30,21 @@ export function createOrganisation(state: ServerState, request: ApiRequest): Api
   const orgId = randomUUID();
   const createdAt = new Date().toISOString();
   const organisation = { id: orgId, name: name.trim(), timeZone, createdAt };
-  const { id, email } = account;
+  const { id, email, pushToken } = account;
   account.farm = new FarmStore();
   account.farm.commitChanges({
     organisations: [organisation],
-    members: [{ id, orgId, name: account.name, email, role: 'manager', active: true }],
+    members: [{ id, orgId, name: account.name, email, role: 'manager', active: true, pushToken }],
     sites: [{ id: randomUUID(), orgId, name: siteName.trim() }],
   });
   return { status: 201, body: organisation };
 }
 
 export function setPushToken(state: ServerState, request: ApiRequest): ApiResponse {
-  const { farm, member } = authenticateMember(state, request.accessToken);
+  const account = authenticateAccount(state, request.accessToken);
   const { pushToken } = parseBody(zPushTokenRequest, request.body);
-  farm.commitChanges({ members: [updateFields(member, { pushToken })] });
+  account.pushToken = pushToken ?? undefined;
+  const member = findMember(account);
+  if (member) account.farm?.commitChanges({ members: [updateFields(member, { pushToken })] });
   return { status: 204 };
 }

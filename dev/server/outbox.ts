@@ -39,13 +39,6 @@ function toOutcome(error: ApiError | undefined): Outcome {
   return error ? { status: error.status, error: error.body } : { status: 200 };
 }
 
-function checkPermission({ farm, member }: Caller, operation: Operation): void {
-  // An earlier operation of the same batch can have changed the sender's role or deactivated them.
-  const sender = farm.records.members.get(member.id);
-  if (!sender?.active) throw new RuleError('member_deactivated');
-  if (!isOperationPermitted(farm.records, sender, operation)) throw new RuleError('forbidden');
-}
-
 function findConflictingNet(
   { switches }: ServerState,
   { farm }: Caller,
@@ -96,10 +89,17 @@ function processOperation(state: ServerState, caller: Caller, input: unknown): O
   const storedOutcome = caller.farm.outcomes.get(outcomeKey);
   if (storedOutcome) return toOutcome(storedOutcome.error);
 
+  // An earlier operation of the same batch can have changed the sender. A deactivation is not
+  // stored as an outcome, because the app sends the operation again after a reactivation.
+  const sender = caller.farm.records.members.get(caller.member.id);
+  if (!sender?.active) return toOutcome(new ApiError('member_deactivated'));
+
   let error: ApiError | undefined;
   try {
     const operation = validateOperation(input);
-    checkPermission(caller, operation);
+    if (!isOperationPermitted(caller.farm.records, sender, operation)) {
+      throw new RuleError('forbidden');
+    }
     const net = findConflictingNet(state, caller, operation);
     if (net) return { status: 409, error: { ...new ApiError('version_conflict').body, net } };
     commitOperation(state, caller, operation);
@@ -118,7 +118,8 @@ export function applySingleOperation(state: ServerState, request: ApiRequest): A
   const { status, error } = processOperation(state, caller, request.body);
   if (farm.revision === previousRevision) return { status, body: error ?? {} };
   const records = filterVisibleRecords(farm.readChanges(previousRevision, farm.revision), member);
-  return { status, body: { records } };
+  // Alerts and revoked invitations arrive only through a pull.
+  return { status, body: { records: { ...records, alerts: [], invitations: [] } } };
 }
 
 export function applyOperationBatch(state: ServerState, request: ApiRequest): ApiResponse {

@@ -13,6 +13,8 @@ export interface Account {
   email: string;
   name: string;
   password: string;
+  /** Copied to the member record when the account joins an organisation. */
+  pushToken?: string;
   farm?: FarmStore;
 }
 

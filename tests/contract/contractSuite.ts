@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  ApiCaller,
+  createOperation,
+  type EventInput,
+  type HttpResponse,
+} from '../../dev/seed/ApiCaller';
+import {
+  zErrorResponse,
+  type ErrorCode,
+  type MemberUpdatePayload,
+  type Net,
+  type Operation,
+  type Role,
+} from '../../src/generated/zod.gen';
+import { startGoServer, startMemoryServer, type TestServer } from '../support/servers';
+import type { TestFarm } from '../support/testFarm';
+
+const SERVERS: { name: string; startServer: () => Promise<TestServer> }[] = [
+  { name: 'in-memory', startServer: startMemoryServer },
+  { name: 'Go', startServer: startGoServer },
+];
+
+/** Defines the same tests for both servers. The tests of one suite share a server. */
+export function describeOnBothServers(
+  subject: string,
+  defineTests: (getServer: () => TestServer) => void,
+): void {
+  describe.each(SERVERS)(`${subject} on the $name server`, ({ startServer }) => {
+    let server: TestServer;
+    beforeAll(async () => {
+      server = await startServer();
+    });
+    afterAll(() => server.stop());
+    defineTests(() => server);
+  });
+}
+
+export function postWithoutToken(server: TestServer, path: string, body: unknown) {
+  return new ApiCaller(server.baseUrl).sendRequest('POST', path, body);
+}
+
+export function postOperation(farm: TestFarm, role: Role, operation: unknown) {
+  return farm.getCaller(role).sendRequest('POST', '/outbox', operation);
+}
+
+/** An event dated now, which carries the version of `net`. */
+export function createEventOperation(net: Net, input: EventInput): Operation {
+  const payload = { id: randomUUID(), netId: net.id, at: new Date().toISOString(), ...input };
+  return createOperation({ op: 'event.create', payload }, net.version);
+}
+
+export function updateMember(farm: TestFarm, role: Role, fields: Omit<MemberUpdatePayload, 'id'>) {
+  const payload = { id: farm.members[role].id, ...fields };
+  return farm.sendOperations('manager', [{ op: 'member.update', payload }]);
+}
+
+export function expectError(actual: HttpResponse, status: number, errorCode: ErrorCode): void {
+  expect(actual).toMatchObject({ status, body: { errorCode } });
+}
+
+export function expectInvalidField(actual: HttpResponse, fieldName: string): void {
+  expectError(actual, 422, 'validation_failed');
+  expect(Object.keys(zErrorResponse.parse(actual.body).fieldErrors ?? {})).toEqual([fieldName]);
+}
