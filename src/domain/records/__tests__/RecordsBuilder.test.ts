@@ -1,0 +1,75 @@
+import {
+  createTestEvent,
+  createTestNet,
+  createTestRecords,
+} from '../../../../tests/support/records';
+import { findNetByCode, findNetByTagUid, getNetEvents } from '../queries';
+import { mergeRecords, RecordsBuilder } from '../RecordsBuilder';
+
+const TAG_UID = '04A1B2C3';
+const net = createTestNet({ tagUid: TAG_UID });
+const otherNet = createTestNet({ id: '00000000-0000-4000-8000-0000000000ff', code: 'N-002' });
+const wash = createTestEvent();
+const createBase = () => createTestRecords({ nets: [net, otherNet], events: [wash] });
+
+it('never modifies the base records', () => {
+  const base = createBase();
+
+  mergeRecords(base, {
+    nets: [{ ...net, code: 'N-003', tagUid: '04FFFFFF' }],
+    events: [createTestEvent()],
+  });
+
+  expect(base).toEqual(createBase());
+});
+
+it('keeps the identity of tables that did not change', () => {
+  const base = createBase();
+
+  const actual = mergeRecords(base, { nets: [{ ...net, status: 'dirty' }], tasks: [], events: [] });
+
+  expect(actual.nets).not.toBe(base.nets);
+  expect(actual.tasks).toBe(base.tasks);
+  expect(actual.eventsByNetId).toBe(base.eventsByNetId);
+  expect(actual.netIdsByCode).toBe(base.netIdsByCode);
+});
+
+it('copies a table once for any number of changes', () => {
+  const builder = new RecordsBuilder(createBase());
+  builder.upsert({ nets: [net] });
+  const expected = builder.records.nets;
+
+  builder.upsert({ nets: [otherNet] });
+
+  expect(builder.records.nets).toBe(expected);
+});
+
+it('replaces an event by id, and keeps the others', () => {
+  const repair = createTestEvent({ type: 'repair' });
+  const voidedRepair = { ...repair, voidReason: 'Wrong net' };
+  const base = mergeRecords(createBase(), { events: [repair] });
+
+  const actual = mergeRecords(base, { events: [voidedRepair] });
+
+  expect(getNetEvents(actual, net.id)).toEqual([wash, voidedRepair]);
+});
+
+it("forgets a net's previous code and tag", () => {
+  const actual = mergeRecords(createBase(), { nets: [{ ...net, code: 'N-3', tagUid: undefined }] });
+
+  expect(findNetByCode(actual, net.code)).toBeUndefined();
+  expect(findNetByTagUid(actual, TAG_UID)).toBeUndefined();
+});
+
+it('follows a code and a tag that two nets swapped within one page', () => {
+  const nets = [
+    { ...otherNet, code: net.code, tagUid: TAG_UID },
+    { ...net, code: otherNet.code, tagUid: undefined },
+  ];
+
+  const actual = mergeRecords(createBase(), { nets });
+
+  expect(findNetByCode(actual, net.code)?.id).toBe(otherNet.id);
+  expect(findNetByCode(actual, otherNet.code)?.id).toBe(net.id);
+  expect(findNetByTagUid(actual, TAG_UID)?.id).toBe(otherNet.id);
+});
