@@ -1,0 +1,63 @@
+import { parseCalendarDate } from './calendarDates';
+import { getDayNumber } from './dueDates';
+import { formatCalendarDate, formatCount } from './format';
+import { canBeAssigned } from './operations/taskRules';
+import type { FarmRecords } from './records/farmRecords';
+import { isOpenTask } from './records/queries';
+import { compareTimestamps } from './timestamps';
+import { listLoggableEventTypes } from './transitions';
+import type { Member, Net, Task, TaskStatus, TaskType } from '../generated/zod.gen';
+
+export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
+  open: 'Not started',
+  in_progress: 'In progress',
+  done: 'Done',
+  cancelled: 'Cancelled',
+};
+
+export const TASK_LOG_LABELS: Record<TaskType, string> = {
+  wash: 'Log wash',
+  inspection: 'Log inspection',
+};
+
+export const UNASSIGNED_LABEL = 'Unassigned';
+
+/**
+ * Undefined for an open task whose assignee is deactivated or can no longer log its event. A
+ * finished task keeps its assignee.
+ */
+export function findAssignee(task: Task, members: FarmRecords['members']): Member | undefined {
+  const member = members.get(task.assigneeId);
+  return member && (!isOpenTask(task) || canBeAssigned(member, task.type)) ? member : undefined;
+}
+
+export function isOpenTaskOf(task: Task, member: Member): boolean {
+  return isOpenTask(task) && task.assigneeId === member.id && canBeAssigned(member, task.type);
+}
+
+/** Whether `member` can complete `task` now, which also depends on the status of its `net`. */
+export function canCompleteTask(task: Task, net: Net, member: Member): boolean {
+  return isOpenTaskOf(task, member) && listLoggableEventTypes(net, member.role).includes(task.type);
+}
+
+/** Negative when the task is overdue. */
+export function getDaysUntilDue(task: Task, todayNumber: number): number {
+  return getDayNumber(parseCalendarDate(task.dueDate)) - todayNumber;
+}
+
+export function describeDueDate(task: Task): string {
+  return `Due ${formatCalendarDate(task.dueDate)}`;
+}
+
+/** Such as "2 days overdue". Undefined for a task that is finished or due after today. */
+export function describeTaskUrgency(task: Task, todayNumber: number): string | undefined {
+  const daysUntilDue = getDaysUntilDue(task, todayNumber);
+  if (!isOpenTask(task) || daysUntilDue > 0) return undefined;
+  return daysUntilDue === 0 ? 'Due today' : `${formatCount(-daysUntilDue, 'day')} overdue`;
+}
+
+/** Sort comparator: the earlier due date first, and on a tie the older task. */
+export function compareTasks(left: Task, right: Task): number {
+  if (left.dueDate !== right.dueDate) return left.dueDate < right.dueDate ? -1 : 1;
+  return compareTimestamps(left.createdAt, right.createdAt);
+}

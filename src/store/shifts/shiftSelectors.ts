@@ -1,0 +1,13 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { findOpenShift } from '../../domain/records/queries';
+import type { RootState } from '../rootReducer';
+import { selectRecords } from '../selectors';
+
+export const selectShiftsById = (state: RootState) => selectRecords(state).shifts;
+
+export const selectMyOpenShift = createSelector(
+  selectShiftsById,
+  (state: RootState) => state.session.memberId,
+  (shifts, memberId) => (memberId === undefined ? undefined : findOpenShift(shifts, memberId)),
+);
