@@ -1,6 +1,8 @@
 import type { Net, NetEvent } from '../../generated/zod.gen';
+import { findPartitionIndex } from '../findPartitionIndex';
 import { normalizeNetCode } from '../netCodes';
 import type { FarmRecords, RecordChanges } from './farmRecords';
+import { compareEvents } from './queries';
 
 type NetIndex = ReadonlyMap<string, string>;
 
@@ -78,9 +80,18 @@ export class RecordsBuilder {
 
   private upsertNetEvents(netId: string, eventsById: Map<string, NetEvent>): void {
     const table = this.getWritableTable(this.records.eventsByNetId);
-    const unchangedEvents = (table.get(netId) ?? []).filter((event) => !eventsById.has(event.id));
-    this.records.eventsByNetId = table.set(netId, [...unchangedEvents, ...eventsById.values()]);
+    const events = (table.get(netId) ?? []).filter((event) => !eventsById.has(event.id));
+    for (const event of eventsById.values()) insertEvent(events, event);
+    this.records.eventsByNetId = table.set(netId, events);
   }
+}
+
+function insertEvent(sortedEvents: NetEvent[], event: NetEvent): void {
+  const isBefore = (other: NetEvent) => compareEvents(other, event) <= 0;
+  const lastEvent = sortedEvents.at(-1);
+  // Most events arrive in order, and each comparison parses two timestamps.
+  if (!lastEvent || isBefore(lastEvent)) sortedEvents.push(event);
+  else sortedEvents.splice(findPartitionIndex(sortedEvents, isBefore), 0, event);
 }
 
 function groupEventsByNet(events: readonly NetEvent[]): Map<string, Map<string, NetEvent>> {

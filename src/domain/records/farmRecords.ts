@@ -26,7 +26,10 @@ export interface FarmRecords {
   tasks: ReadonlyMap<string, Task>;
   shifts: ReadonlyMap<string, Shift>;
   alerts: ReadonlyMap<string, AlertRecord>;
-  /** Each net's events, in no particular order. Grouping keeps an update independent of history size. */
+  /**
+   * Each net's events, oldest first by `compareEvents`. Grouping keeps an update independent of
+   * history size, and the order lets the activity log find the latest events without a full sort.
+   */
   eventsByNetId: ReadonlyMap<string, readonly NetEvent[]>;
   /** Keyed by `normalizeNetCode`. */
   netIdsByCode: ReadonlyMap<string, string>;
