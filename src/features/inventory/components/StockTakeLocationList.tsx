@@ -1,0 +1,22 @@
+import { InventoryList } from './InventoryList';
+import { LOCATION_KIND_ICONS } from '../../../components/icons';
+import { LinkRow, RowGroup, SectionHeading } from '../../../components/ui';
+import { formatCount } from '../../../domain/format';
+import type { InventoryEntry } from '../../../domain/inventory';
+
+export function StockTakeLocationList({ onSelect }: { onSelect: (locationId: string) => void }) {
+  function renderEntry({ site, location, netCount }: InventoryEntry) {
+    if (!location) return <SectionHeading title={site.name} />;
+    return (
+      <RowGroup>
+        <LinkRow
+          title={location.name}
+          subtitle={`${netCount === 0 ? 'No nets' : formatCount(netCount, 'net')} recorded`}
+          icon={LOCATION_KIND_ICONS[location.kind]}
+          onPress={() => onSelect(location.id)}
+        />
+      </RowGroup>
+    );
+  }
+  return <InventoryList renderEntry={renderEntry} />;
+}
