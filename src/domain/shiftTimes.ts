@@ -1,7 +1,20 @@
+import { addHours, min } from 'date-fns';
+
 import { formatDuration } from './shifts';
 
-// Checks of the times that a user enters for a shift. Each returns the message to show, or
-// undefined. The operations clamp an impossible time instead, which would hide a typing mistake.
+const USUAL_SHIFT_HOURS = 8;
+
+/** Where the picker starts for a shift that has no finish yet. */
+export function suggestFinishTime(inAt: Date, now: Date): Date {
+  return min([addHours(inAt, USUAL_SHIFT_HOURS), now]);
+}
+
+export function describeShiftLength(inAt: Date, outAt: Date): string {
+  return `That makes a shift of ${formatDuration(Math.max(0, outAt.getTime() - inAt.getTime()))}.`;
+}
+
+// The operations clamp an impossible time, which would hide a wrong entry. Forms therefore run
+// these checks first. Each returns the message to show, or undefined.
 
 export function validateStartTime(inAt: Date, now: Date): string | undefined {
   return inAt > now ? 'The start cannot be in the future.' : undefined;
@@ -10,8 +23,4 @@ export function validateStartTime(inAt: Date, now: Date): string | undefined {
 export function validateFinishTime(inAt: Date, outAt: Date, now: Date): string | undefined {
   if (outAt < inAt) return 'The finish cannot be before the start.';
   return outAt > now ? 'The finish cannot be in the future.' : undefined;
-}
-
-export function describeShiftLength(inAt: Date, outAt: Date): string {
-  return `That makes a shift of ${formatDuration(Math.max(0, outAt.getTime() - inAt.getTime()))}.`;
 }

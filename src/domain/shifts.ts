@@ -1,5 +1,7 @@
+import { format, isSameDay } from 'date-fns';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import { formatTime } from './format';
 import type { Shift } from '../generated/zod.gen';
 
 export const MAX_SHIFT_HOURS = 16;
@@ -20,4 +22,23 @@ export function formatDuration(durationMs: number): string {
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Such as "Mon 4 Jan". */
+export function formatShiftDay(timestamp: string): string {
+  return format(new Date(timestamp), 'EEE d MMM');
+}
+
+/** Such as "06:10 – 15:00". A finish on a later day names that day. */
+export function formatShiftTimes({ inAt, outAt }: Shift): string {
+  if (outAt === undefined) return `Since ${formatTime(inAt)}`;
+  const timesText = `${formatTime(inAt)} – ${formatTime(outAt)}`;
+  return isSameDay(inAt, outAt) ? timesText : `${timesText} (${formatShiftDay(outAt)})`;
+}
+
+/** Five decimals are about a metre. */
+export function formatCoordinates(lat?: number, lon?: number): string | undefined {
+  return lat === undefined || lon === undefined
+    ? undefined
+    : `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

@@ -1,6 +1,7 @@
 import { parseCalendarDate } from './calendarDates';
 import { getDayNumber } from './dueDates';
 import { formatCalendarDate, formatCount } from './format';
+import { EVENT_TYPE_LABELS } from './labels';
 import { canBeAssigned } from './operations/taskRules';
 import type { FarmRecords } from './records/farmRecords';
 import { isOpenTask } from './records/queries';
@@ -41,8 +42,16 @@ export function canCompleteTask(task: Task, net: Net, member: Member): boolean {
 }
 
 /** Negative when the task is overdue. */
-export function getDaysUntilDue(task: Task, todayNumber: number): number {
+function getDaysUntilDue(task: Task, todayNumber: number): number {
   return getDayNumber(parseCalendarDate(task.dueDate)) - todayNumber;
+}
+
+export function isOverdueTask(task: Task, todayNumber: number): boolean {
+  return isOpenTask(task) && getDaysUntilDue(task, todayNumber) < 0;
+}
+
+export function formatTaskTitle(task: Task, net: Net): string {
+  return `${EVENT_TYPE_LABELS[task.type]} · ${net.code}`;
 }
 
 export function describeDueDate(task: Task): string {

@@ -1,19 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addHours } from 'date-fns';
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { useRecordClockAction } from './useRecordClockAction';
 import { formatDateTime } from '../../domain/format';
 import { MAX_SHIFT_HOURS } from '../../domain/shifts';
-import { describeShiftLength, validateFinishTime } from '../../domain/shiftTimes';
+import {
+  describeShiftLength,
+  suggestFinishTime,
+  validateFinishTime,
+} from '../../domain/shiftTimes';
 import type { Shift } from '../../generated/zod.gen';
 import { DateTimeInput } from '../form/DateTimeInput';
 import { FormSheet } from '../form/FormSheet';
 import { useGetNow, useNow } from '../hooks/useNow';
 import { ThemedText } from '../ui';
-
-const SUGGESTED_SHIFT_HOURS = 8;
 
 /** Clocks out of a shift that was left open, at the time that the member really finished. */
 export function FinishTimeSheet({ shift, onClose }: { shift: Shift; onClose: () => void }) {
@@ -28,7 +29,7 @@ export function FinishTimeSheet({ shift, onClose }: { shift: Shift; onClose: () 
   });
   const form = useForm({
     resolver: zodResolver(z.object({ outAt: outAtSchema })),
-    defaultValues: { outAt: addHours(inAt, SUGGESTED_SHIFT_HOURS) },
+    defaultValues: { outAt: suggestFinishTime(inAt, now) },
     mode: 'onChange',
   });
   const { field, fieldState, formState } = useController({ control: form.control, name: 'outAt' });
@@ -54,7 +55,7 @@ export function FinishTimeSheet({ shift, onClose }: { shift: Shift; onClose: () 
       />
       {!fieldState.invalid && (
         <ThemedText color="textSecondary" aria-live="polite">
-          {formState.isSubmitting ? 'Finding location…' : describeShiftLength(inAt, field.value)}
+          {formState.isSubmitting ? 'Locating…' : describeShiftLength(inAt, field.value)}
         </ThemedText>
       )}
     </FormSheet>

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTaskStatusBadge, getTaskUrgencyBadge } from './taskBadges';
-import { EVENT_TYPE_LABELS } from '../../domain/labels';
 import {
   canCompleteTask,
   describeDueDate,
   findAssignee,
+  formatTaskTitle,
   TASK_LOG_LABELS,
   UNASSIGNED_LABEL,
 } from '../../domain/tasks';
@@ -47,7 +47,7 @@ function TaskCardContent({ task, net }: { task: Task; net: Net }) {
   const { locationText } = useNetLocation(net);
   const assignee = useAppSelector((state) => findAssignee(task, selectMembersById(state)));
 
-  const title = `${EVENT_TYPE_LABELS[task.type]} · ${net.code}`;
+  const title = formatTaskTitle(task, net);
   const assignmentText = [describeDueDate(task), assignee?.name].filter(Boolean).join(' · ');
   const badges = [
     getTaskUrgencyBadge(task, todayNumber),

@@ -1,4 +1,4 @@
-import { describeTaskUrgency, getDaysUntilDue, TASK_STATUS_LABELS } from '../../domain/tasks';
+import { describeTaskUrgency, isOverdueTask, TASK_STATUS_LABELS } from '../../domain/tasks';
 import type { Task, TaskStatus } from '../../generated/zod.gen';
 import type { BadgeProps } from '../ui';
 
@@ -16,6 +16,6 @@ export function getTaskStatusBadge({ status }: Task): BadgeProps {
 export function getTaskUrgencyBadge(task: Task, todayNumber: number): BadgeProps | undefined {
   const label = describeTaskUrgency(task, todayNumber);
   if (label === undefined) return undefined;
-  const tone = getDaysUntilDue(task, todayNumber) < 0 ? 'danger' : 'warning';
+  const tone = isOverdueTask(task, todayNumber) ? 'danger' : 'warning';
   return { label, tone, icon: 'time-outline' };
 }

@@ -1,5 +1,112 @@
-import { ScreenLayout } from '../../../components/ui';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CsvExportSheet } from '../../../components/CsvExportSheet';
+import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
+import { useNow } from '../../../components/hooks/useNow';
+import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshControl';
+import { ClockButton } from '../../../components/shifts/ClockButton';
+import { CardList, EmptyView, ThemedText, type HeaderAction } from '../../../components/ui';
+import { formatShiftsCsv } from '../../../domain/export/formatShiftsCsv';
+import { formatCount } from '../../../domain/format';
+import type { ShiftFilter } from '../../../domain/shiftList';
+import { formatDuration } from '../../../domain/shifts';
+import { useAppSelector, useSession } from '../../../store/hooks';
+import { selectMembersById } from '../../../store/selectors';
+import { selectMyOpenShift } from '../../../store/shifts/shiftSelectors';
+import { theme } from '../../../theme/theme';
+import { OpenShiftSummary } from '../components/OpenShiftSummary';
+import { ShiftCard } from '../components/ShiftCard';
+import { ShiftFilterBar } from '../components/ShiftFilterBar';
+import { WeekHeading } from '../components/WeekHeading';
+import { isWeekRow, useShiftList } from '../useShiftList';
 
 export function TimeClockScreen() {
-  return <ScreenLayout title="TimeClock">{null}</ScreenLayout>;
+  const { member, isManager } = useSession();
+  const nowMs = useNow().getTime();
+  const refreshControl = useSyncRefreshControl();
+  const members = useAppSelector(selectMembersById);
+  const openShift = useAppSelector(selectMyOpenShift);
+  const [filter, setFilter] = useState<ShiftFilter>({});
+  const [isExporting, setIsExporting] = useState(false);
+
+  const memberId = isManager ? filter.memberId : member.id;
+  const isOwnList = memberId === member.id;
+  const { shifts, rows, totalDurationMs } = useShiftList({ ...filter, memberId }, nowMs);
+  const countText = formatCount(shifts.length, 'shift');
+  const scopeText = memberId === undefined ? "Everyone's shifts" : members.get(memberId)?.name;
+
+  const exportAction: HeaderAction = {
+    label: 'Export shifts',
+    icon: 'share-outline',
+    onPress: () => setIsExporting(true),
+  };
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {isOwnList && openShift && <OpenShiftSummary shift={openShift} nowMs={nowMs} />}
+      {shifts.length > 0 && (
+        <ThemedText font="small" color="textSecondary">
+          {countText} · {formatDuration(totalDurationMs)}
+        </ThemedText>
+      )}
+    </View>
+  );
+  const emptyView = Object.values(filter).some(Boolean) ? (
+    <EmptyView
+      icon="filter-outline"
+      title="No shifts match"
+      message="Change the filters, or clear them to see every shift."
+      actions={[{ label: 'Clear filters', onPress: () => setFilter({}) }]}
+    />
+  ) : (
+    <EmptyView
+      icon="time-outline"
+      title="No shifts yet"
+      message="Clock in when you start work. Your location is saved only when you clock in and out."
+    />
+  );
+
+  return (
+    <DetailScreenLayout
+      title="Time clock"
+      subtitle={isOwnList ? 'My shifts' : scopeText}
+      headerActions={shifts.length > 0 ? [exportAction] : []}
+      footer={<ClockButton />}
+      isScrollable={false}
+    >
+      <View style={styles.filters}>
+        <ShiftFilterBar filter={filter} onChange={setFilter} />
+      </View>
+      <CardList
+        // A new key starts each filter at the top of its list.
+        key={JSON.stringify(filter)}
+        data={rows}
+        keyExtractor={(row) => (isWeekRow(row) ? String(row.startMs) : row.id)}
+        getItemType={(row) => (isWeekRow(row) ? 'week' : 'shift')}
+        renderItem={({ item }) =>
+          isWeekRow(item) ? (
+            <WeekHeading week={item} nowMs={nowMs} />
+          ) : (
+            <ShiftCard shift={item} nowMs={nowMs} isOwnList={isOwnList} />
+          )
+        }
+        refreshControl={refreshControl}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={emptyView}
+      />
+      {isExporting && (
+        <CsvExportSheet
+          subject="shifts"
+          countText={countText}
+          buildCsv={() => formatShiftsCsv(shifts, members, nowMs)}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </DetailScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingTop: theme.space.xs },
+  listHeader: { gap: theme.space.md, paddingTop: theme.space.xs },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, ThemedText } from '../../../components/ui';
+import { formatTime } from '../../../domain/format';
+import {
+  formatDuration,
+  formatShiftDay,
+  getShiftDurationMs,
+  isOverlongShift,
+} from '../../../domain/shifts';
+import type { Shift } from '../../../generated/zod.gen';
+import { theme } from '../../../theme/theme';
+
+export function OpenShiftSummary({ shift, nowMs }: { shift: Shift; nowMs: number }) {
+  return (
+    <Card accessible style={styles.card}>
+      <ThemedText font="smallBold" color="accentDark" isCentered>
+        You are clocked in
+      </ThemedText>
+      <ThemedText font="display" color="accentDark" isCentered>
+        {formatDuration(getShiftDurationMs(shift, nowMs))}
+      </ThemedText>
+      <ThemedText font="small" color="textSecondary" isCentered>
+        Since {formatTime(shift.inAt)} on {formatShiftDay(shift.inAt)}
+      </ThemedText>
+      {isOverlongShift(shift, nowMs) && (
+        <ThemedText font="smallBold" color="warning" isCentered>
+          Forgot to clock out? Do it now and set the time you finished.
+        </ThemedText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: theme.space.xs,
+    borderColor: theme.color.accentBorder,
+    backgroundColor: theme.tone.success.background,
+  },
+});

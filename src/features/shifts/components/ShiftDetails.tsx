@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { useNow } from '../../../components/hooks/useNow';
+import {
+  Badge,
+  BadgeRow,
+  Card,
+  KeyValueRow,
+  RowGroup,
+  SectionHeading,
+  ThemedText,
+} from '../../../components/ui';
+import { formatDateTime } from '../../../domain/format';
+import { formatCoordinates, formatDuration, getShiftDurationMs } from '../../../domain/shifts';
+import type { Shift } from '../../../generated/zod.gen';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMembersById } from '../../../store/selectors';
+import { useShiftBadges } from '../useShiftBadges';
+
+const NOT_RECORDED_TEXT = 'Not recorded';
+
+function formatRecordedTime(timestamp: string | undefined): string {
+  return timestamp === undefined ? NOT_RECORDED_TEXT : formatDateTime(timestamp);
+}
+
+export function ShiftDetails({ shift }: { shift: Shift }) {
+  const nowMs = useNow().getTime();
+  const members = useAppSelector(selectMembersById);
+  const badges = useShiftBadges(shift, nowMs);
+  return (
+    <>
+      <Card>
+        <View>
+          <ThemedText font="bodyBold" color="textSecondary">
+            {members.get(shift.memberId)?.name}
+          </ThemedText>
+          <ThemedText font="heading1">
+            {formatDuration(getShiftDurationMs(shift, nowMs))}
+          </ThemedText>
+        </View>
+        {badges.length > 0 && (
+          <BadgeRow>
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </BadgeRow>
+        )}
+      </Card>
+      <RowGroup>
+        <KeyValueRow label="Start" value={formatDateTime(shift.inAt)} />
+        <KeyValueRow
+          label="Location"
+          value={formatCoordinates(shift.inLat, shift.inLon) ?? NOT_RECORDED_TEXT}
+        />
+      </RowGroup>
+      {shift.outAt !== undefined && (
+        <RowGroup>
+          <KeyValueRow label="Finish" value={formatDateTime(shift.outAt)} />
+          <KeyValueRow
+            label="Location"
+            value={formatCoordinates(shift.outLat, shift.outLon) ?? NOT_RECORDED_TEXT}
+          />
+        </RowGroup>
+      )}
+      {shift.correctedBy !== undefined && (
+        <>
+          <SectionHeading title="Correction" />
+          <RowGroup>
+            <KeyValueRow label="Original start" value={formatRecordedTime(shift.originalInAt)} />
+            <KeyValueRow label="Original finish" value={formatRecordedTime(shift.originalOutAt)} />
+            <KeyValueRow label="Reason" value={shift.correctionReason} />
+            <KeyValueRow label="Corrected by" value={members.get(shift.correctedBy)?.name} />
+            <KeyValueRow label="Corrected on" value={formatRecordedTime(shift.correctedAt)} />
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}
