@@ -19,7 +19,7 @@ import {
   type Tokens,
 } from '../../src/generated/zod.gen';
 
-export interface TestMember extends AccountFields {
+interface TestMember extends AccountFields {
   id: string;
   tokens: Tokens;
 }
