@@ -1,5 +1,96 @@
-import { ScreenLayout } from '../../../components/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 
-export function NetFormScreen() {
-  return <ScreenLayout title="NetForm">{null}</ScreenLayout>;
+import { FormInput } from '../../../components/form/FormInput';
+import { FormScreenLayout } from '../../../components/form/FormScreenLayout';
+import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
+import { useGetNow } from '../../../components/hooks/useNow';
+import { useServices } from '../../../components/hooks/useServices';
+import { Banner, SectionHeading } from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { enqueueOperation, enqueueOperations } from '../../../store/outbox/outboxThunks';
+import { selectNet } from '../../../store/selectors';
+import { NetEarlierWorkFields } from '../components/NetEarlierWorkFields';
+import { NetLocationFields } from '../components/NetLocationFields';
+import { NetMaintenanceFields } from '../components/NetMaintenanceFields';
+import { NetNotFoundView } from '../components/NetNotFoundView';
+import { NetOriginFields } from '../components/NetOriginFields';
+import { NetSizeFields } from '../components/NetSizeFields';
+import {
+  buildCreateDrafts,
+  buildUpdateDraft,
+  listChangedFieldNames,
+  toPayloadFields,
+} from '../netFormDrafts';
+import { getInitialFormValues, netFormSchema, type NetFormOutput } from '../netFormSchema';
+
+export function NetFormScreen({ route, navigation }: ScreenProps<'NetForm'>) {
+  const { netId, tagUid } = route.params ?? {};
+  const dispatch = useAppDispatch();
+  const { createId } = useServices();
+  const getNow = useGetNow();
+  const confirmSaved = useConfirmSaved();
+  const net = useAppSelector((state) =>
+    netId === undefined ? undefined : selectNet(state, netId),
+  );
+  // Fixed when the form opens, so that a change from a sync is not taken for the user's own.
+  const [initialValues] = useState(() => getInitialFormValues(net));
+  const form = useForm({ resolver: zodResolver(netFormSchema), defaultValues: initialValues });
+
+  async function createNet(fields: NetFormOutput) {
+    const id = createId();
+    await dispatch(enqueueOperations(buildCreateDrafts(id, fields, tagUid)));
+    confirmSaved(tagUid ? `${fields.code} added and its tag linked` : `${fields.code} added`);
+    navigation.replace('NetProfile', { netId: id });
+  }
+
+  async function updateNet(id: string, fields: NetFormOutput) {
+    const changedFieldNames = listChangedFieldNames(initialValues, form.getValues());
+    if (changedFieldNames.length > 0) {
+      await dispatch(enqueueOperation(buildUpdateDraft(id, fields, changedFieldNames)));
+      confirmSaved(`${fields.code} saved`);
+    }
+    navigation.goBack();
+  }
+
+  function saveNet(output: NetFormOutput) {
+    const fields = toPayloadFields(output, getNow());
+    return netId === undefined ? createNet(fields) : updateNet(netId, fields);
+  }
+
+  if (netId !== undefined && !net) return <NetNotFoundView />;
+  return (
+    <FormScreenLayout
+      title={net ? 'Edit net' : 'New net'}
+      subtitle={net?.code}
+      form={form}
+      saveLabel="Save net"
+      onSave={saveNet}
+    >
+      {tagUid !== undefined && (
+        <Banner
+          tone="info"
+          icon="pricetag-outline"
+          message="The tag you scanned will be linked to this net when you save."
+        />
+      )}
+      <FormInput
+        control={form.control}
+        name="code"
+        label="Code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onNext={() => form.setFocus('name')}
+      />
+      <FormInput control={form.control} name="name" label="Name" placeholder="Optional" />
+      <NetLocationFields form={form} net={net} />
+      <SectionHeading title="Optional details" />
+      <NetMaintenanceFields form={form} />
+      <NetSizeFields form={form} />
+      <NetEarlierWorkFields form={form} />
+      <NetOriginFields form={form} />
+    </FormScreenLayout>
+  );
 }

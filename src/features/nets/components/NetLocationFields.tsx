@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { LocationInput } from '../../../components/form/LocationInput';
+import { useNetLocation } from '../../../components/nets/useNetLocation';
+import { LocationFormSheet } from '../../../components/sites/LocationFormSheet';
+import { InputGroup, OptionInput, ThemedText } from '../../../components/ui';
+import { isLocationKindAllowed, REQUIRED_LOCATION_KINDS } from '../../../domain/transitions';
+import type { Net, NetStatus } from '../../../generated/zod.gen';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLocationsById, selectSites } from '../../../store/selectors';
+import type { NetFormHandle } from '../netFormSchema';
+import { STATUS_OPTIONS } from '../statusOptions';
+
+function DeployedLocation({ net }: { net: Net }) {
+  return (
+    <InputGroup label="Location" hint="Recover this net before moving it.">
+      <ThemedText>{useNetLocation(net).locationText}</ThemedText>
+    </InputGroup>
+  );
+}
+
+interface NetLocationFieldsProps {
+  form: NetFormHandle;
+  /** The net being edited. Only a new net takes a status. */
+  net: Net | undefined;
+}
+
+/** The status, site and location, each of which limits the next. */
+export function NetLocationFields({ form: { control, setValue }, net }: NetLocationFieldsProps) {
+  const statusField = useController({ control, name: 'status' }).field;
+  const { field: locationField, fieldState } = useController({ control, name: 'locationId' });
+  const sites = useAppSelector(selectSites);
+  const location = useAppSelector((state) => selectLocationsById(state).get(locationField.value));
+  const [chosenSiteId, setChosenSiteId] = useState(sites.length === 1 ? sites[0]?.id : undefined);
+  const [isAddingLocation, setIsAddingLocation] = useState(false);
+  const status = net?.status ?? statusField.value;
+  // The site is not sent: it follows from the location.
+  const siteId = location?.siteId ?? chosenSiteId;
+
+  function clearLocation(newSiteId: string | undefined) {
+    setChosenSiteId(newSiteId);
+    setValue('locationId', '', { shouldDirty: true });
+  }
+
+  function changeStatus(newStatus: NetStatus) {
+    statusField.onChange(newStatus);
+    if (location && !isLocationKindAllowed(newStatus, location.kind)) clearLocation(siteId);
+  }
+
+  function changeSite(newSiteId: string) {
+    if (newSiteId !== siteId) clearLocation(newSiteId);
+  }
+
+  // A changed location stays editable if another member deploys the net, so its error is visible.
+  if (net?.status === 'deployed' && !fieldState.isDirty) return <DeployedLocation net={net} />;
+  return (
+    <>
+      {!net && (
+        <OptionInput
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={changeStatus}
+        />
+      )}
+      <OptionInput
+        label="Site"
+        options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+        emptyMessage="There is no site yet. Add one under Sites & locations."
+        value={siteId}
+        onChange={changeSite}
+      />
+      <LocationInput
+        label="Location"
+        status={status}
+        currentSiteId={siteId}
+        value={locationField.value}
+        errorMessage={fieldState.error?.message}
+        footerAction={{
+          label: 'New location',
+          icon: 'add',
+          onPress: () => setIsAddingLocation(true),
+        }}
+        onChange={locationField.onChange}
+      />
+      {isAddingLocation && (
+        <LocationFormSheet
+          siteId={siteId}
+          initialKind={REQUIRED_LOCATION_KINDS[status]}
+          onSaved={locationField.onChange}
+          onClose={() => setIsAddingLocation(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { NetOperationSheet, type NetOperationName } from './NetOperationSheet';
+import { LinkRow, RowGroup, SectionHeading } from '../../../components/ui';
+import type { Net } from '../../../generated/zod.gen';
+import { useAppNavigation } from '../../../navigation/routes';
+
+/** A manager's less frequent actions. An archived net can still give up its tag and its record. */
+export function NetManagementSection({ net }: { net: Net }) {
+  const navigation = useAppNavigation();
+  const [operationName, setOperationName] = useState<NetOperationName>();
+  const hasTag = net.tagUid !== undefined;
+  return (
+    <>
+      <SectionHeading title="Manage" />
+      <RowGroup>
+        {!net.archived && (
+          <LinkRow
+            icon="checkbox-outline"
+            title="Create task"
+            subtitle="Assign a wash or an inspection"
+            onPress={() => navigation.navigate('TaskForm', { netId: net.id })}
+          />
+        )}
+        {!net.archived && (
+          <LinkRow
+            icon="pricetag-outline"
+            title={hasTag ? 'Replace tag' : 'Link to existing net'}
+            subtitle={`Scan a new tag for ${net.code}`}
+            onPress={() => navigation.navigate('LinkTag', { netId: net.id })}
+          />
+        )}
+        {hasTag && (
+          <LinkRow
+            icon="unlink-outline"
+            title="Unlink tag"
+            subtitle="Free the tag for another net"
+            onPress={() => setOperationName('net.unlink_tag')}
+          />
+        )}
+        {!net.archived && (
+          <LinkRow
+            icon="archive-outline"
+            tone="danger"
+            title="Archive net"
+            subtitle="When it is retired or sold"
+            onPress={() => setOperationName('net.archive')}
+          />
+        )}
+      </RowGroup>
+      {operationName && (
+        <NetOperationSheet
+          net={net}
+          op={operationName}
+          onClose={() => setOperationName(undefined)}
+        />
+      )}
+    </>
+  );
+}
