@@ -46,14 +46,37 @@ export function getDueStatus(net: Net, kind: MaintenanceKind, todayNumber: numbe
   return { state: daysUntilDue <= DUE_SOON_DAYS ? 'due_soon' : 'ok', daysUntilDue };
 }
 
+/** The day numbers from which a net is flagged; Infinity for never, and -Infinity for always. */
+interface FlagDays {
+  dueSoonFrom: number;
+  overdueFrom: number;
+}
+
+// Home counts every net after each change, and parsing all their dates again would take a frame.
+const flagDaysByNet = new WeakMap<Net, FlagDays>();
+
+function computeFlagDays(net: Net): FlagDays {
+  const test = getDueStatus(net, 'test', 0);
+  const treatment = getDueStatus(net, 'treatment', 0);
+  const dueDay = Math.min(test.daysUntilDue ?? Infinity, treatment.daysUntilDue ?? Infinity);
+  const isDueNow = test.state === 'never_done' || treatment.state === 'never_done';
+  return { dueSoonFrom: isDueNow ? -Infinity : dueDay - DUE_SOON_DAYS, overdueFrom: dueDay + 1 };
+}
+
+export function getFlagDays(net: Net): FlagDays {
+  let flagDays = flagDaysByNet.get(net);
+  if (!flagDays) {
+    flagDays = computeFlagDays(net);
+    flagDaysByNet.set(net, flagDays);
+  }
+  return flagDays;
+}
+
 /** The more urgent of the net's test and treatment: a net is overdue or due soon, never both. */
 export function getDueFlag(net: Net, todayNumber: number): 'overdue' | 'due_soon' | undefined {
-  const states = [
-    getDueStatus(net, 'test', todayNumber).state,
-    getDueStatus(net, 'treatment', todayNumber).state,
-  ];
-  if (states.includes('overdue')) return 'overdue';
-  return states.includes('due_soon') || states.includes('never_done') ? 'due_soon' : undefined;
+  const { dueSoonFrom, overdueFrom } = getFlagDays(net);
+  if (todayNumber >= overdueFrom) return 'overdue';
+  return todayNumber >= dueSoonFrom ? 'due_soon' : undefined;
 }
 
 export function hasFailedTest(net: Net): boolean {

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 
+import { alertsSlice } from './alerts/alertsSlice';
 import { cacheSlice } from './cache/cacheSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { selectionSlice } from './selection/selectionSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   outboxSlice,
   syncSlice,
   selectionSlice,
+  alertsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

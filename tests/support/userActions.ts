@@ -17,6 +17,8 @@ export const openTab = (name: Name) => pressControl('tab', name);
 
 export const chooseOption = (name: Name) => pressControl('radio', name);
 
+export const toggleSwitch = (name: Name) => pressControl('switch', name);
+
 export async function typeText(label: Name, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -14,6 +14,8 @@ export interface MemberSession {
   outboxStorage: OutboxStorage;
   /** Orders the user's changes to the outbox, so that each one sees those before it. */
   outboxQueue: SerialQueue;
+  /** Orders the updates of the phone's notifications, so that none is shown twice. */
+  alertQueue: SerialQueue;
   syncLoop: SyncLoop;
 }
 

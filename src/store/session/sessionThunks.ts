@@ -45,6 +45,7 @@ function openSession(credentials: Credentials): AppThunk {
       abortController,
       syncLoop,
       outboxQueue: new SerialQueue(),
+      alertQueue: new SerialQueue(),
     };
 
     dispatch(outboxLoaded(outbox));
@@ -61,7 +62,11 @@ export function closeSession(): AppThunk {
     extra.session = undefined;
     const loopStopped = session.syncLoop.stop();
     session.abortController.abort();
-    await Promise.all([loopStopped, session.outboxQueue.waitUntilIdle()]);
+    await Promise.all([
+      loopStopped,
+      session.outboxQueue.waitUntilIdle(),
+      session.alertQueue.waitUntilIdle(),
+    ]);
   };
 }
 

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { useAsyncAction } from './hooks/useAsyncAction';
+import { IconCircle, ThemedText, TouchTarget } from './ui';
+import { selectAreAlertsEnabled } from '../store/alerts/alertsSlice';
+import { disableAlerts, enableAlerts } from '../store/alerts/alertThunks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { theme } from '../theme/theme';
+
+const PERMISSION_MESSAGE =
+  "Allow notifications for Netloft in your phone's settings, then try again.";
+
+export function NotificationToggle() {
+  const dispatch = useAppDispatch();
+  const isEnabled = useAppSelector(selectAreAlertsEnabled);
+  const [isPermissionRefused, setIsPermissionRefused] = useState(false);
+  const toggle = useAsyncAction(async () => {
+    if (isEnabled) await dispatch(disableAlerts());
+    else setIsPermissionRefused(!(await dispatch(enableAlerts())));
+  });
+  const errorMessage = isPermissionRefused ? PERMISSION_MESSAGE : toggle.errorMessage;
+
+  return (
+    <TouchTarget
+      role="switch"
+      label="Notifications"
+      aria-checked={isEnabled}
+      accessibilityHint={errorMessage}
+      onPress={() => toggle.run()}
+      style={styles.row}
+    >
+      <IconCircle icon="notifications-outline" />
+      <View style={styles.text}>
+        <ThemedText font="bodyBold">Notifications</ThemedText>
+        <ThemedText font="small" color={errorMessage === undefined ? 'textSecondary' : 'danger'}>
+          {errorMessage ?? 'New tasks, and nets that need attention'}
+        </ThemedText>
+      </View>
+      {/* The whole row is the control, because a switch alone is too small for a wet thumb. */}
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={isEnabled}
+          trackColor={{ false: theme.color.inputBorder, true: theme.color.accent }}
+          thumbColor={theme.color.card}
+        />
+      </View>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    paddingVertical: theme.space.md,
+  },
+  text: { flex: 1, gap: 2 },
+  indicator: { pointerEvents: 'none' },
+});

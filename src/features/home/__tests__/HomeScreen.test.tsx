@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+
+import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { renderAppAs } from '../../../../tests/support/renderApp';
+import { startMemoryServer } from '../../../../tests/support/servers';
+import { pressButton } from '../../../../tests/support/userActions';
+
+const createFarm = setUpFarmFactory(startMemoryServer);
+
+const NEVER_DUE = { testIntervalDays: null, treatmentIntervalDays: null };
+
+it('offers a manager Add net when there are no nets', async () => {
+  await renderAppAs(await createFarm(), 'manager');
+
+  expect(screen.getByText('No nets yet')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add net' })).toBeVisible();
+});
+
+it('does not offer a crew member Add net', async () => {
+  await renderAppAs(await createFarm(), 'diver');
+
+  expect(screen.queryByRole('button', { name: 'Add net' })).toBeNull();
+});
+
+it('opens the Net list filtered by a status bar', async () => {
+  const farm = await createFarm();
+  await farm.createNet({ code: 'N-001', status: 'dirty', ...NEVER_DUE });
+  await farm.createNet({ code: 'N-002', status: 'clean', ...NEVER_DUE });
+  await renderAppAs(farm, 'diver');
+
+  await pressButton('Dirty, 1 net');
+
+  expect(await screen.findByText('N-001')).toBeVisible();
+  expect(screen.queryByText('N-002')).toBeNull();
+});
+
+it("updates its counts after another member's change, without a touch", async () => {
+  const farm = await createFarm();
+  const net = await farm.createNet();
+  await renderAppAs(farm, 'manager');
+
+  await farm.createEvent('diver', { netId: net.id, type: 'status_change', statusAction: 'deploy' });
+
+  expect(await screen.findByRole('button', { name: 'Deployed, 1 net' })).toBeVisible();
+});
+
+it('says that a failed net is still at its cage', async () => {
+  const farm = await createFarm();
+  const net = await farm.createNet({ status: 'deployed', minimumStrengthKg: 60, ...NEVER_DUE });
+  await farm.createEvent('workshop', {
+    netId: net.id,
+    type: 'strength_test',
+    breakingStrengthKg: 45,
+  });
+
+  await renderAppAs(farm, 'manager');
+
+  expect(screen.getByText('Failed test, still at Cage 1')).toBeVisible();
+});
+
+it('lists every overdue net behind See all', async () => {
+  const farm = await createFarm();
+  const initialTestAt = subDays(new Date(), 400).toISOString();
+  for (const code of ['N-001', 'N-002', 'N-003', 'N-004'])
+    await farm.createNet({ code, initialTestAt });
+  await farm.createNet({ code: 'N-005', ...NEVER_DUE });
+  await renderAppAs(farm, 'manager');
+
+  await pressButton('See all: Overdue (4)');
+
+  expect(await screen.findAllByRole('button', { name: /^N-00/ })).toHaveLength(4);
+});
+
+it('says when there is no connection', async () => {
+  const phone = await renderAppAs(await createFarm(), 'diver');
+
+  phone.network.setOffline(true);
+
+  expect(await screen.findByText('No connection')).toBeVisible();
+});
