@@ -1,5 +1,101 @@
-import { ScreenLayout } from '../../../components/ui';
+import { useState } from 'react';
 
-export function SiteDetailScreen() {
-  return <ScreenLayout title="SiteDetail">{null}</ScreenLayout>;
+import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
+import { LocationFormSheet } from '../../../components/sites/LocationFormSheet';
+import { selectNetCounts } from '../../../components/sites/selectNetCounts';
+import {
+  Button,
+  EmptyView,
+  KeyValueRow,
+  RowGroup,
+  type ButtonAction,
+} from '../../../components/ui';
+import { describeNetCounts } from '../../../domain/siteContents';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectLocations, selectSitesById } from '../../../store/selectors';
+import { DeleteControl } from '../components/DeleteControl';
+import { LocationGroups } from '../components/LocationGroups';
+import { SiteFormSheet } from '../components/SiteFormSheet';
+
+export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'>) {
+  const { siteId } = route.params;
+  const site = useAppSelector((state) => selectSitesById(state).get(siteId));
+  const netCounts = useAppSelector((state) => selectNetCounts(state).get(siteId));
+  const locations = useAppSelector(selectLocations).filter(
+    (location) => location.siteId === siteId,
+  );
+  const [isEditingSite, setIsEditingSite] = useState(false);
+  const [isAddingLocation, setIsAddingLocation] = useState(false);
+  const [editedLocationId, setEditedLocationId] = useState<string>();
+  const showSites = () => navigation.popTo('Sites');
+
+  if (!site || site.deleted) {
+    return (
+      <DetailScreenLayout title={site?.name ?? 'Site'}>
+        <EmptyView
+          icon="location-outline"
+          tone="neutral"
+          title="This site has been deleted"
+          message="History keeps its name."
+          actions={[{ label: 'Show all sites', onPress: showSites }]}
+        />
+      </DetailScreenLayout>
+    );
+  }
+
+  const editedLocation = locations.find(({ id }) => id === editedLocationId);
+  const closeSiteForm = () => setIsEditingSite(false);
+  const closeLocationForm = () => setEditedLocationId(undefined);
+  const addAction: ButtonAction = {
+    label: 'Add location',
+    icon: 'add',
+    onPress: () => setIsAddingLocation(true),
+  };
+
+  return (
+    <DetailScreenLayout
+      title={site.name}
+      headerActions={[
+        { label: 'Edit site', icon: 'create-outline', onPress: () => setIsEditingSite(true) },
+      ]}
+      footer={locations.length > 0 && <Button {...addAction} isLarge />}
+    >
+      <RowGroup>
+        <KeyValueRow label="Licence number" value={site.licenceNumber ?? 'Not set'} />
+        <KeyValueRow label="At this site" value={describeNetCounts(netCounts)} />
+      </RowGroup>
+      {locations.length === 0 && (
+        <EmptyView
+          icon="help-buoy-outline"
+          title="No locations yet"
+          message="Every net is at a location. Add this site's cages, warehouses and washing stations."
+          actions={[addAction]}
+        />
+      )}
+      <LocationGroups locations={locations} onPress={setEditedLocationId} />
+      {isEditingSite && (
+        <SiteFormSheet site={site} onClose={closeSiteForm}>
+          <DeleteControl
+            recordType="site"
+            record={site}
+            onClose={closeSiteForm}
+            onDeleted={showSites}
+          />
+        </SiteFormSheet>
+      )}
+      {isAddingLocation && (
+        <LocationFormSheet siteId={siteId} onClose={() => setIsAddingLocation(false)} />
+      )}
+      {editedLocation && (
+        <LocationFormSheet location={editedLocation} onClose={closeLocationForm}>
+          <DeleteControl
+            recordType="location"
+            record={editedLocation}
+            onClose={closeLocationForm}
+          />
+        </LocationFormSheet>
+      )}
+    </DetailScreenLayout>
+  );
 }
