@@ -1,12 +1,14 @@
 package main
 
 import (
+	"cmp"
+	"errors"
 	"fmt"
 	"net/netip"
+	"strconv"
 	"strings"
 	"time"
 
-	"github.com/caarlos0/env/v11"
 	"golang.org/x/crypto/bcrypt"
 
 	"netloft/server/internal/app"
@@ -14,50 +16,47 @@ import (
 
 const minSecretBytes = 32
 
-type variables struct {
-	DatabaseURL           string        `env:"DATABASE_URL,notEmpty"`
-	JWTSecret             string        `env:"JWT_SECRET,notEmpty"`
-	SMTPURL               string        `env:"SMTP_URL,notEmpty"`
-	MailFrom              string        `env:"MAIL_FROM,notEmpty"`
-	ListenAddress         string        `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
-	AllowNewOrganisations bool          `env:"ALLOW_NEW_ORGANISATIONS"`
-	JobInterval           time.Duration `env:"JOB_INTERVAL" envDefault:"1m"`
-	AuthRateLimit         int           `env:"AUTH_RATE_LIMIT" envDefault:"60"`
-	AllowedOrigins        string        `env:"ALLOWED_ORIGINS"`
-	TrustedProxies        string        `env:"TRUSTED_PROXIES"`
-}
+// parseConfig reports every invalid variable at once.
+func parseConfig(getenv func(name string) string) (app.Config, error) {
+	config := app.Config{
+		DatabaseURL:    getenv("DATABASE_URL"),
+		JWTSecret:      getenv("JWT_SECRET"),
+		SMTPURL:        getenv("SMTP_URL"),
+		MailFrom:       getenv("MAIL_FROM"),
+		ListenAddress:  cmp.Or(getenv("LISTEN_ADDRESS"), "127.0.0.1:8080"),
+		AllowedOrigins: splitList(getenv("ALLOWED_ORIGINS")),
+		BcryptCost:     bcrypt.DefaultCost,
+		Clock:          time.Now,
+	}
 
-func parseConfig(environment map[string]string) (app.Config, error) {
-	values, err := env.ParseAsWithOptions[variables](env.Options{Environment: environment})
+	var failures []error
+	for _, name := range []string{"DATABASE_URL", "SMTP_URL", "MAIL_FROM"} {
+		if getenv(name) == "" {
+			failures = append(failures, fmt.Errorf("%s is required", name))
+		}
+	}
+	if len(config.JWTSecret) < minSecretBytes {
+		failures = append(failures, fmt.Errorf("JWT_SECRET must have at least %d bytes", minSecretBytes))
+	}
+
+	var err error
+	config.AllowNewOrganisations, err = strconv.ParseBool(cmp.Or(getenv("ALLOW_NEW_ORGANISATIONS"), "false"))
 	if err != nil {
-		return app.Config{}, err
+		failures = append(failures, errors.New("ALLOW_NEW_ORGANISATIONS must be true or false"))
 	}
-	switch {
-	case len(values.JWTSecret) < minSecretBytes:
-		return app.Config{}, fmt.Errorf("JWT_SECRET has %d bytes; the minimum is %d", len(values.JWTSecret), minSecretBytes)
-	case values.JobInterval <= 0:
-		return app.Config{}, fmt.Errorf("JOB_INTERVAL=%s must be positive", values.JobInterval)
-	case values.AuthRateLimit <= 0:
-		return app.Config{}, fmt.Errorf("AUTH_RATE_LIMIT=%d must be positive", values.AuthRateLimit)
+	config.JobInterval, err = time.ParseDuration(cmp.Or(getenv("JOB_INTERVAL"), "1m"))
+	if err != nil || config.JobInterval <= 0 {
+		failures = append(failures, errors.New("JOB_INTERVAL must be a positive duration, such as 30s or 1m"))
 	}
-	trustedProxies, err := parseTrustedProxies(values.TrustedProxies)
+	config.AuthRateLimit, err = strconv.Atoi(cmp.Or(getenv("AUTH_RATE_LIMIT"), "60"))
+	if err != nil || config.AuthRateLimit <= 0 {
+		failures = append(failures, errors.New("AUTH_RATE_LIMIT must be a positive integer"))
+	}
+	config.TrustedProxies, err = parseTrustedProxies(getenv("TRUSTED_PROXIES"))
 	if err != nil {
-		return app.Config{}, err
+		failures = append(failures, err)
 	}
-	return app.Config{
-		DatabaseURL:           values.DatabaseURL,
-		JWTSecret:             values.JWTSecret,
-		SMTPURL:               values.SMTPURL,
-		MailFrom:              values.MailFrom,
-		ListenAddress:         values.ListenAddress,
-		AllowNewOrganisations: values.AllowNewOrganisations,
-		JobInterval:           values.JobInterval,
-		AuthRateLimit:         values.AuthRateLimit,
-		AllowedOrigins:        splitList(values.AllowedOrigins),
-		TrustedProxies:        trustedProxies,
-		BcryptCost:            bcrypt.DefaultCost,
-		Clock:                 time.Now,
-	}, nil
+	return config, errors.Join(failures...)
 }
 
 // splitList splits on commas, and ignores spaces and empty entries.

@@ -9,8 +9,6 @@ import (
 	"os/signal"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
-
 	"netloft/server/internal/app"
 )
 
@@ -23,7 +21,7 @@ func main() {
 }
 
 func runServer(logger *slog.Logger) error {
-	config, err := parseConfig(env.ToMap(os.Environ()))
+	config, err := parseConfig(os.Getenv)
 	if err != nil {
 		return err
 	}

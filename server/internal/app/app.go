@@ -59,8 +59,9 @@ func Run(ctx context.Context, config Config) error {
 	if err != nil {
 		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 	}
+	config.Logger.Info("listening", "address", listener.Addr().String())
 
-	// The workers outlive ctx, because the last requests can still queue mail.
+	// The workers outlive ctx, so that they keep running while the last requests finish.
 	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
 	var workers sync.WaitGroup
 	workers.Go(func() { parts.feed.Run(workerCtx) })
@@ -68,7 +69,6 @@ func Run(ctx context.Context, config Config) error {
 		workers.Go(func() { job.Repeat(workerCtx, config.JobInterval, config.Logger) })
 	}
 
-	config.Logger.Info("listening", "address", listener.Addr().String())
 	err = serveHTTP(ctx, listener, parts.api, config.Logger)
 	stopWorkers()
 	parts.api.CloseSockets()

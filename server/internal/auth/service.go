@@ -29,9 +29,8 @@ type Config struct {
 }
 
 type Service struct {
-	store  *postgres.Store
-	config Config
-	// dummyPasswordHash is compared for an unknown email, so that its sign-in takes as long as any other.
+	store             *postgres.Store
+	config            Config
 	dummyPasswordHash string
 }
 

@@ -49,11 +49,7 @@ func (s *Service) Login(ctx context.Context, request LoginRequest) (Tokens, erro
 		return Tokens{}, err
 	}
 
-	passwordHash := s.dummyPasswordHash
-	if account != nil {
-		passwordHash = account.PasswordHash
-	}
-	if bcrypt.CompareHashAndPassword([]byte(passwordHash), []byte(request.Password)) != nil || account == nil {
+	if bcrypt.CompareHashAndPassword(s.getPasswordHash(account), []byte(request.Password)) != nil || account == nil {
 		return Tokens{}, domain.Errorf(domain.CodeInvalidCredentials, "email or password is wrong")
 	}
 	if err := account.CheckActive(); err != nil {
@@ -66,6 +62,15 @@ func (s *Service) Login(ctx context.Context, request LoginRequest) (Tokens, erro
 		return err
 	})
 	return tokens, err
+}
+
+// getPasswordHash returns a dummy for a nil account, so that an unknown email takes as long to refuse
+// as a wrong password.
+func (s *Service) getPasswordHash(account *domain.Account) []byte {
+	if account == nil {
+		return []byte(s.dummyPasswordHash)
+	}
+	return []byte(account.PasswordHash)
 }
 
 func (s *Service) startSession(tx *postgres.Tx, account domain.Account) (Tokens, error) {

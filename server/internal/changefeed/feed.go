@@ -36,7 +36,6 @@ func NewFeed(store *postgres.Store, logger *slog.Logger) *Feed {
 	return &Feed{store: store, logger: logger, signals: map[postgres.Message]signalSet{}}
 }
 
-// Subscribe starts with both channels signalled, which covers what happened before the call.
 func (f *Feed) Subscribe(member domain.Member) Subscription {
 	changed, removeChanged := f.addSignal(postgres.Message{Channel: postgres.ChannelOrganisationChanged, ID: member.OrgID})
 	revoked, removeRevoked := f.addSignal(postgres.Message{Channel: postgres.ChannelAccessRevoked, ID: member.ID})
@@ -52,7 +51,6 @@ func (f *Feed) Subscribe(member domain.Member) Subscription {
 
 func (f *Feed) addSignal(message postgres.Message) (signal chan struct{}, remove func()) {
 	signal = make(chan struct{}, 1)
-	signal <- struct{}{}
 
 	f.mutex.Lock()
 	defer f.mutex.Unlock()
@@ -74,8 +72,7 @@ func (f *Feed) addSignal(message postgres.Message) (signal chan struct{}, remove
 // Run listens to the database, reconnecting as needed, until ctx ends.
 func (f *Feed) Run(ctx context.Context) {
 	for {
-		// Messages are lost while disconnected, so each new connection signals every subscriber.
-		err := f.store.Listen(ctx, f.signalAll, f.signalSubscribers)
+		err := f.store.Listen(ctx, f.handleConnect, f.signalSubscribers)
 		if ctx.Err() != nil {
 			return
 		}
@@ -88,12 +85,14 @@ func (f *Feed) Run(ctx context.Context) {
 	}
 }
 
-func (f *Feed) signalAll() {
+// handleConnect signals every subscriber, because messages are lost while disconnected.
+func (f *Feed) handleConnect() {
 	f.mutex.Lock()
 	defer f.mutex.Unlock()
 	for _, signals := range f.signals {
 		signals.send()
 	}
+	f.logger.Info("change feed connected")
 }
 
 func (f *Feed) signalSubscribers(message postgres.Message) {

@@ -46,6 +46,8 @@ func (s *Store) Listen(ctx context.Context, onConnect func(), onMessage func(Mes
 	onConnect()
 	for {
 		if err := receiveMessage(ctx, conn, onMessage); err != nil {
+			// The pool's connections have probably failed too, and each would fail one request.
+			s.pool.Reset()
 			return fmt.Errorf("receive notification: %w", err)
 		}
 	}

@@ -2,6 +2,7 @@
 package postgres
 
 import (
+	"cmp"
 	"context"
 	"embed"
 	"errors"
@@ -20,6 +21,14 @@ import (
 )
 
 const maxConnectionCount = 16
+
+// defaultSessionSettings apply unless DATABASE_URL has a parameter of the same name.
+var defaultSessionSettings = map[string]string{
+	"application_name":                    "netloft",
+	"DateStyle":                           "ISO",
+	"lock_timeout":                        "5s",
+	"idle_in_transaction_session_timeout": "15s",
+}
 
 //go:embed migrations/*.sql
 var migrationFiles embed.FS
@@ -40,10 +49,9 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	}
 	config.MaxConns = maxConnectionCount
 	config.ConnConfig.ConnectTimeout = 5 * time.Second
-	config.ConnConfig.RuntimeParams["application_name"] = "netloft"
-	config.ConnConfig.RuntimeParams["DateStyle"] = "ISO"
-	config.ConnConfig.RuntimeParams["lock_timeout"] = "5s"
-	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "15s"
+	for name, value := range defaultSessionSettings {
+		config.ConnConfig.RuntimeParams[name] = cmp.Or(config.ConnConfig.RuntimeParams[name], value)
+	}
 	config.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
 		registerTypes(conn.TypeMap())
 		return nil

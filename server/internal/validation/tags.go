@@ -99,7 +99,7 @@ func isSupportedDate(text string) bool {
 }
 
 func isSupportedTimestamp(level validator.FieldLevel) bool {
-	instant, isTime := level.Field().Interface().(time.Time)
+	instant, isTime := reflect.TypeAssert[time.Time](level.Field())
 	return isTime && isSupportedYear(instant)
 }
 
