@@ -1,5 +1,101 @@
-import { ScreenLayout } from '../../../components/ui';
+import { useState } from 'react';
 
-export function MemberDetailScreen() {
-  return <ScreenLayout title="MemberDetail">{null}</ScreenLayout>;
+import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
+import { MemberSummary } from '../../../components/members/MemberSummary';
+import {
+  Badge,
+  BadgeRow,
+  Banner,
+  Button,
+  EmptyView,
+  KeyValueRow,
+  RowGroup,
+} from '../../../components/ui';
+import { ROLE_LABELS } from '../../../domain/labels';
+import { isLastActiveManager } from '../../../domain/operations/memberRules';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPendingRecordIds } from '../../../store/outbox/outboxSlice';
+import { selectMembersById } from '../../../store/selectors';
+import { ChangeRoleSheet } from '../components/ChangeRoleSheet';
+import { DeactivateSheet } from '../components/DeactivateSheet';
+import { ReactivateSheet } from '../components/ReactivateSheet';
+import { selectOpenTaskCount } from '../peopleSelectors';
+
+export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
+  const { memberId } = route.params;
+  const membersById = useAppSelector(selectMembersById);
+  const openTaskCount = useAppSelector((state) => selectOpenTaskCount(state, memberId));
+  const isPending = useAppSelector((state) => selectPendingRecordIds(state).has(memberId));
+  const [openSheet, setOpenSheet] = useState<'role' | 'deactivate' | 'reactivate'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  const member = membersById.get(memberId);
+  if (!member) {
+    return (
+      <DetailScreenLayout title="Member">
+        <EmptyView
+          icon="person-outline"
+          title="Member not found"
+          message="Go back to People to see who is in your organisation."
+        />
+      </DetailScreenLayout>
+    );
+  }
+
+  const isLastManager = isLastActiveManager(membersById, member);
+  return (
+    <DetailScreenLayout title="Member">
+      <RowGroup>
+        <MemberSummary member={member} />
+        <KeyValueRow label="Role" value={ROLE_LABELS[member.role]} />
+        <KeyValueRow label="Account">
+          <BadgeRow>
+            {isPending && <Badge label="Pending" tone="warning" icon="cloud-upload-outline" />}
+            {member.active ? (
+              <Badge label="Active" tone="success" icon="checkmark-circle-outline" />
+            ) : (
+              <Badge label="Deactivated" tone="neutral" icon="ban-outline" />
+            )}
+          </BadgeRow>
+        </KeyValueRow>
+        <KeyValueRow
+          label={member.active ? 'Open tasks' : 'Tasks to reassign'}
+          value={String(openTaskCount)}
+        />
+      </RowGroup>
+      {isLastManager && (
+        <Banner
+          tone="info"
+          title="You are the only site manager"
+          message="Make someone else a site manager before you change your role or deactivate your account."
+        />
+      )}
+      <Button
+        label="Change role"
+        icon="swap-horizontal-outline"
+        variant="secondary"
+        isDisabled={isLastManager}
+        onPress={() => setOpenSheet('role')}
+      />
+      {member.active ? (
+        <Button
+          label="Deactivate account"
+          icon="ban-outline"
+          variant="dangerSecondary"
+          isDisabled={isLastManager}
+          onPress={() => setOpenSheet('deactivate')}
+        />
+      ) : (
+        <Button
+          label="Reactivate account"
+          icon="refresh-outline"
+          onPress={() => setOpenSheet('reactivate')}
+        />
+      )}
+      {openSheet === 'role' && <ChangeRoleSheet member={member} onClose={closeSheet} />}
+      {openSheet === 'deactivate' && <DeactivateSheet member={member} onClose={closeSheet} />}
+      {openSheet === 'reactivate' && <ReactivateSheet member={member} onClose={closeSheet} />}
+    </DetailScreenLayout>
+  );
 }

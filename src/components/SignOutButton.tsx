@@ -1,0 +1,58 @@
+import { useState } from 'react';
+
+import { useAsyncAction } from './hooks/useAsyncAction';
+import { Banner, Button, ConfirmationSheet } from './ui';
+import { formatCount } from '../domain/format';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectNotSentCount } from '../store/outbox/notSentSelectors';
+import { selectPendingCount } from '../store/outbox/outboxSlice';
+import { signOut } from '../store/session/sessionThunks';
+import { selectSyncFailure } from '../store/sync/syncSlice';
+
+/** Warns first when work is only on this phone, or when signing in again would not be possible. */
+export function SignOutButton({ variant }: { variant: 'text' | 'dangerSecondary' }) {
+  const dispatch = useAppDispatch();
+  const unsentCount = useAppSelector(
+    (state) => selectPendingCount(state) + selectNotSentCount(state),
+  );
+  const isOffline = useAppSelector(selectSyncFailure) === 'connection';
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { run, isBusy, errorMessage } = useAsyncAction(() => dispatch(signOut()));
+  const needsWarning = unsentCount > 0 || isOffline;
+
+  return (
+    <>
+      {errorMessage !== undefined && !isConfirming && (
+        <Banner tone="danger" message={errorMessage} />
+      )}
+      <Button
+        label="Sign out"
+        icon="log-out-outline"
+        variant={variant}
+        isBusy={isBusy}
+        onPress={needsWarning ? () => setIsConfirming(true) : run}
+      />
+      {isConfirming && (
+        <ConfirmationSheet
+          title="Sign out?"
+          confirmLabel="Sign out anyway"
+          cancelLabel="Stay signed in"
+          isDestructive
+          isBusy={isBusy}
+          errorMessage={errorMessage}
+          message="You will need a connection to sign in again."
+          onConfirm={run}
+          onClose={() => setIsConfirming(false)}
+        >
+          {unsentCount > 0 && (
+            <Banner
+              tone="warning"
+              title={`${formatCount(unsentCount, 'change has', 'changes have')} not been sent`}
+              message="Your work is kept on this phone, but your team will not get it until you sign in here again."
+            />
+          )}
+        </ConfirmationSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberAvatar } from './MemberAvatar';
+import type { Member } from '../../generated/zod.gen';
+import { theme } from '../../theme/theme';
+import { ThemedText } from '../ui';
+
+/** The first row of a RowGroup about a member. `children` is shown at its end. */
+export function MemberSummary({ member, children }: { member: Member; children?: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      <MemberAvatar member={member} isLarge />
+      <View style={styles.text}>
+        <ThemedText role="heading" font="heading3">
+          {member.name}
+        </ThemedText>
+        <ThemedText font="small" color="textSecondary" selectable>
+          {member.email}
+        </ThemedText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.space.md,
+    paddingVertical: theme.space.lg,
+  },
+  text: { flex: 1 },
+});

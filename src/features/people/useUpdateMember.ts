@@ -1,0 +1,15 @@
+import { useAsyncAction } from '../../components/hooks/useAsyncAction';
+import { useConfirmSaved } from '../../components/hooks/useConfirmSaved';
+import type { MemberUpdatePayload } from '../../generated/zod.gen';
+import { useAppDispatch } from '../../store/hooks';
+import { enqueueOperation } from '../../store/outbox/outboxThunks';
+
+export function useUpdateMember(onSaved: () => void) {
+  const dispatch = useAppDispatch();
+  const confirmSaved = useConfirmSaved();
+  return useAsyncAction(async (payload: MemberUpdatePayload, confirmation: string) => {
+    await dispatch(enqueueOperation({ op: 'member.update', payload }));
+    confirmSaved(confirmation);
+    onSaved();
+  });
+}
