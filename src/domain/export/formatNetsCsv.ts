@@ -1,10 +1,10 @@
 import type { Net } from '../../generated/zod.gen';
 import { toCalendarDate } from '../calendarDates';
+import { formatCsv, type CsvCell } from './formatCsv';
 import { escapePlaceholder } from '../import/cellText';
 import { REGISTER_FIELDS, REGISTER_HEADINGS, type RegisterField } from '../import/registerFields';
 import { LOCATION_KIND_LABELS, STATUS_LABELS } from '../labels';
 import type { FarmRecords } from '../records/farmRecords';
-import { formatCsv, type CsvCell } from './formatCsv';
 
 const NOT_REQUIRED = 'Not required';
 

@@ -19,9 +19,22 @@ export function escapePlaceholder(text: string): string {
 }
 
 /** Removes the one apostrophe that an export put before a formula or a placeholder. */
-export function unescapeCell(cell: string): string {
+function unescapeCell(cell: string): string {
   const isEscaped =
     cell.startsWith("'") &&
     (FORMULA_PATTERN.test(cell) || ESCAPABLE_PLACEHOLDER_PATTERN.test(cell));
   return isEscaped ? cell.slice(1) : cell;
+}
+
+/** The text that a cell stands for. Some systems write `="007"` to keep a code's leading zeros. */
+export function getCellText(cell: string): string {
+  return /^="([^"]+)"$/.exec(cell)?.[1] ?? unescapeCell(cell);
+}
+
+/** The form in which keywords are compared: "In-Repair" and "in repair." are both "inrepair". */
+export function normalizeKeyword(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_\-–.,:;/*?!()[\]]+/g, '');
 }

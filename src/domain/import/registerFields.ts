@@ -28,3 +28,14 @@ export const REGISTER_HEADINGS = {
 export type RegisterField = keyof typeof REGISTER_HEADINGS;
 
 export const REGISTER_FIELDS = Object.keys(REGISTER_HEADINGS) as RegisterField[];
+
+export const DATE_FIELDS: readonly RegisterField[] = [
+  'initialTestAt',
+  'initialTreatmentAt',
+  'purchaseDate',
+];
+
+/** The field's heading without its unit, which a file can give differently. */
+export function getFieldLabel(field: RegisterField): string {
+  return REGISTER_HEADINGS[field].replace(/ \(.+\)$/, '');
+}
