@@ -35,16 +35,16 @@ export function filterActivity(
   { memberId, netId, dateRange, type, isNotAppliedOnly }: ActivityFilter,
 ): ActivityMatches {
   let eventLists = netId ? [eventsByNetId.get(netId) ?? []] : [...eventsByNetId.values()];
-  if (dateRange) {
-    const { startMs, endMs } = getRangeBounds(dateRange);
-    eventLists = eventLists.map((events) => sliceByTime(events, startMs, endMs));
-  }
   if (memberId || type || isNotAppliedOnly) {
     const isMatch = (event: NetEvent) =>
       (!memberId || event.byMemberId === memberId) &&
       (!type || event.type === type) &&
       (!isNotAppliedOnly || event.isHistoryOnly);
     eventLists = eventLists.map((events) => events.filter(isMatch));
+  }
+  if (dateRange) {
+    const { startMs, endMs } = getRangeBounds(dateRange);
+    eventLists = eventLists.map((events) => sliceByTime(events, startMs, endMs));
   }
   const eventCount = eventLists.reduce((count, events) => count + events.length, 0);
   return { eventLists, eventCount };

@@ -61,6 +61,7 @@ export function ActivityFilterBar({ filter, onChange }: ActivityFilterBarProps) 
       />
       <Chip
         label="Not applied"
+        accessibilityLabel="Only entries that were not applied"
         isSelected={filter.isNotAppliedOnly}
         onPress={() => onChange({ ...filter, isNotAppliedOnly: !filter.isNotAppliedOnly })}
       />
