@@ -1,7 +1,7 @@
 import { format, isSameDay } from 'date-fns';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { formatTime } from './format';
+import { formatCount, formatTime } from './format';
 import type { Shift } from '../generated/zod.gen';
 
 export const MAX_SHIFT_HOURS = 16;
@@ -21,7 +21,8 @@ export function formatDuration(durationMs: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  const hoursText = formatCount(hours, 'h', 'h');
+  return minutes === 0 ? hoursText : `${hoursText} ${minutes} min`;
 }
 
 /** Such as "Mon 4 Jan". */

@@ -6,7 +6,7 @@ import { canBeAssigned } from './operations/taskRules';
 import type { FarmRecords } from './records/farmRecords';
 import { isOpenTask } from './records/queries';
 import { compareTimestamps } from './timestamps';
-import { listLoggableEventTypes } from './transitions';
+import { LOGGED_EVENT_RULES } from './transitions';
 import type { Member, Net, Task, TaskStatus, TaskType } from '../generated/zod.gen';
 
 export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
@@ -36,9 +36,9 @@ export function isOpenTaskOf(task: Task, member: Member): boolean {
   return isOpenTask(task) && task.assigneeId === member.id && canBeAssigned(member, task.type);
 }
 
-/** Whether `member` can complete `task` now, which also depends on the status of its `net`. */
-export function canCompleteTask(task: Task, net: Net, member: Member): boolean {
-  return isOpenTaskOf(task, member) && listLoggableEventTypes(net, member.role).includes(task.type);
+/** Whether the net's status prevents logging work of `type`. Only a deployed net's does. */
+export function isBlockedByNetStatus(type: TaskType, net: Net): boolean {
+  return !LOGGED_EVENT_RULES[type].fromStatuses.includes(net.status);
 }
 
 /** Negative when the task is overdue. */

@@ -20,11 +20,12 @@ const COOLDOWN_MS = 800;
  * tap would otherwise land on the opposite action.
  */
 function useCooldown(isClockedIn: boolean): boolean {
+  const { clock } = useServices();
   const [delayedValue, setDelayedValue] = useState(isClockedIn);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDelayedValue(isClockedIn), COOLDOWN_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isClockedIn]);
+  useEffect(
+    () => clock.setTimeout(() => setDelayedValue(isClockedIn), COOLDOWN_MS),
+    [clock, isClockedIn],
+  );
   return delayedValue !== isClockedIn;
 }
 
@@ -34,52 +35,55 @@ function describeClockState(openShift: Shift | undefined, now: Date): string {
 }
 
 export function ClockButton() {
+  const openShift = useAppSelector(selectMyOpenShift);
+  const isInCooldown = useCooldown(openShift !== undefined);
+  // The key discards an error or a sheet once the shift has opened or closed, on any screen.
+  return <ClockControl key={openShift?.id} openShift={openShift} isDisabled={isInCooldown} />;
+}
+
+function ClockControl({ openShift, isDisabled }: { openShift?: Shift; isDisabled: boolean }) {
   const { createId } = useServices();
   const now = useNow();
   const getNow = useGetNow();
   const recordClockAction = useRecordClockAction();
-  const openShift = useAppSelector(selectMyOpenShift);
-  const isInCooldown = useCooldown(openShift !== undefined);
-  const [overlongShiftId, setOverlongShiftId] = useState<string>();
+  const [isFinishSheetOpen, setIsFinishSheetOpen] = useState(false);
 
   const { run, isBusy, errorMessage } = useAsyncAction(async () => {
     const at = getNow();
     if (!openShift) await recordClockAction({ op: 'shift.clock_in', shiftId: createId(), at });
-    else if (isOverlongShift(openShift, at.getTime())) setOverlongShiftId(openShift.id);
+    else if (isOverlongShift(openShift, at.getTime())) setIsFinishSheetOpen(true);
     else await recordClockAction({ op: 'shift.clock_out', shiftId: openShift.id, at });
   });
 
   const actionLabel = openShift ? 'Clock out' : 'Clock in';
-  const stateText = isBusy ? 'Locating…' : describeClockState(openShift, now);
+  const icon = openShift ? 'stop-circle-outline' : 'time-outline';
+  const stateText = isBusy ? 'Finding location…' : describeClockState(openShift, now);
   return (
     <View style={styles.container}>
       <TouchTarget
         label={`${actionLabel}, ${stateText}`}
         aria-busy={isBusy}
-        disabled={isInCooldown}
+        disabled={isDisabled}
         onPress={() => run()}
-        style={styles.button}
+        style={[styles.button, openShift && styles.clockedIn]}
       >
-        {isBusy ? (
-          <ActivityIndicator color={theme.color.accent} />
-        ) : (
-          <Icon
-            name={openShift ? 'stop-circle-outline' : 'time-outline'}
-            color={theme.color.accent}
-          />
-        )}
-        <View style={styles.text}>
+        <View style={styles.action}>
+          {isBusy ? (
+            <ActivityIndicator color={theme.color.accent} />
+          ) : (
+            <Icon name={icon} color={theme.color.accent} />
+          )}
           <ThemedText font="bodyBold" color="accent">
             {actionLabel}
           </ThemedText>
-          <ThemedText font="caption" color="textSecondary">
-            {stateText}
-          </ThemedText>
         </View>
+        <ThemedText font="small" color="textSecondary" isCentered>
+          {stateText}
+        </ThemedText>
       </TouchTarget>
       {errorMessage !== undefined && <Banner tone="danger" message={errorMessage} />}
-      {openShift && openShift.id === overlongShiftId && (
-        <FinishTimeSheet shift={openShift} onClose={() => setOverlongShiftId(undefined)} />
+      {openShift && isFinishSheetOpen && (
+        <FinishTimeSheet shift={openShift} onClose={() => setIsFinishSheetOpen(false)} />
       )}
     </View>
   );
@@ -89,10 +93,8 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: theme.space.sm },
   button: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: theme.space.sm,
     minHeight: theme.size.largeControl,
     paddingHorizontal: theme.space.xs,
     paddingVertical: theme.space.sm,
@@ -101,5 +103,6 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.card,
     backgroundColor: theme.color.card,
   },
-  text: { flexShrink: 1 },
+  clockedIn: { backgroundColor: theme.tone.success.background },
+  action: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
 });

@@ -55,7 +55,7 @@ export function FinishTimeSheet({ shift, onClose }: { shift: Shift; onClose: () 
       />
       {!fieldState.invalid && (
         <ThemedText color="textSecondary" aria-live="polite">
-          {formState.isSubmitting ? 'Locating…' : describeShiftLength(inAt, field.value)}
+          {formState.isSubmitting ? 'Finding location…' : describeShiftLength(inAt, field.value)}
         </ThemedText>
       )}
     </FormSheet>

@@ -2,11 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTaskStatusBadge, getTaskUrgencyBadge } from './taskBadges';
+import { isOpenTask } from '../../domain/records/queries';
 import {
-  canCompleteTask,
   describeDueDate,
   findAssignee,
   formatTaskTitle,
+  isBlockedByNetStatus,
+  isOpenTaskOf,
   TASK_LOG_LABELS,
   UNASSIGNED_LABEL,
 } from '../../domain/tasks';
@@ -16,7 +18,7 @@ import { useAppSelector, useSession } from '../../store/hooks';
 import { selectMembersById, selectNet } from '../../store/selectors';
 import { theme } from '../../theme/theme';
 import { useTodayNumber } from '../hooks/useNow';
-import { EVENT_TYPE_ICONS } from '../icons';
+import { EVENT_TYPE_ICONS, STATUS_STYLES } from '../icons';
 import { useNetLocation } from '../nets/useNetLocation';
 import {
   Badge,
@@ -35,6 +37,8 @@ const UNASSIGNED_BADGE: BadgeProps = {
   icon: 'person-outline',
 };
 
+const BLOCKED_BADGE: BadgeProps = { label: 'Net still deployed', ...STATUS_STYLES.deployed };
+
 export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
   const net = useAppSelector((state) => selectNet(state, task.netId));
   return net && <TaskCardContent task={task} net={net} />;
@@ -49,10 +53,12 @@ function TaskCardContent({ task, net }: { task: Task; net: Net }) {
 
   const title = formatTaskTitle(task, net);
   const assignmentText = [describeDueDate(task), assignee?.name].filter(Boolean).join(' · ');
+  const isBlocked = isOpenTask(task) && isBlockedByNetStatus(task.type, net);
   const badges = [
     getTaskUrgencyBadge(task, todayNumber),
     task.status === 'open' ? undefined : getTaskStatusBadge(task),
     assignee ? undefined : UNASSIGNED_BADGE,
+    isBlocked ? BLOCKED_BADGE : undefined,
   ].filter((badge) => badge !== undefined);
 
   return (
@@ -84,7 +90,7 @@ function TaskCardContent({ task, net }: { task: Task; net: Net }) {
           )}
         </View>
       </TouchTarget>
-      {canCompleteTask(task, net, member) && (
+      {isOpenTaskOf(task, member) && !isBlocked && (
         <View style={styles.action}>
           <Button
             label={TASK_LOG_LABELS[task.type]}

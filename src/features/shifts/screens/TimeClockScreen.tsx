@@ -37,7 +37,7 @@ export function TimeClockScreen() {
   const scopeText = memberId === undefined ? "Everyone's shifts" : members.get(memberId)?.name;
 
   const exportAction: HeaderAction = {
-    label: 'Export shifts',
+    label: 'Export',
     icon: 'share-outline',
     onPress: () => setIsExporting(true),
   };

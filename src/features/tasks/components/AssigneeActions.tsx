@@ -1,15 +1,13 @@
 import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
 import { Banner, Button } from '../../../components/ui';
-import { canCompleteTask, TASK_LOG_LABELS } from '../../../domain/tasks';
+import { isBlockedByNetStatus, TASK_LOG_LABELS } from '../../../domain/tasks';
 import type { Net, Task } from '../../../generated/zod.gen';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useSession } from '../../../store/hooks';
 import { useUpdateTask } from '../useUpdateTask';
 
 /** What the assignee does with an open task: start it, and log the event that completes it. */
 export function AssigneeActions({ task, net }: { task: Task; net: Net }) {
   const navigation = useAppNavigation();
-  const { member } = useSession();
   const updateTask = useUpdateTask(task.id);
   const start = useAsyncAction(() => updateTask({ status: 'in_progress' }, 'Task started'));
   return (
@@ -28,7 +26,7 @@ export function AssigneeActions({ task, net }: { task: Task; net: Net }) {
         label={TASK_LOG_LABELS[task.type]}
         icon="create-outline"
         isLarge
-        isDisabled={!canCompleteTask(task, net, member)}
+        isDisabled={isBlockedByNetStatus(task.type, net)}
         onPress={() => navigation.navigate('LogEvent', { netId: net.id, type: task.type })}
       />
     </>

@@ -22,7 +22,9 @@ export function ManagerActions({ task }: { task: Task }) {
   const closeSheet = () => setOpenSheet(undefined);
 
   const reassignment = useAsyncAction(async (assigneeId: string) => {
-    if (assigneeId !== task.assigneeId) await updateTask({ assigneeId }, 'Task reassigned');
+    if (assigneeId === task.assigneeId) return;
+    // The status is reset because the new assignee has not started the task.
+    await updateTask({ assigneeId, status: 'open' }, 'Task reassigned');
   });
   const cancellation = useAsyncAction(() => updateTask({ status: 'cancelled' }, 'Task cancelled'));
 

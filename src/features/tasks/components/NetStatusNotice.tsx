@@ -1,11 +1,11 @@
 import { Banner } from '../../../components/ui';
 import { EVENT_TYPE_LABELS } from '../../../domain/labels';
-import { LOGGED_EVENT_RULES } from '../../../domain/transitions';
+import { isBlockedByNetStatus } from '../../../domain/tasks';
 import type { Net, TaskType } from '../../../generated/zod.gen';
 
-/** Explains why work of `type` cannot be logged yet. Deployed is the only status that prevents it. */
+/** Explains why work of `type` cannot be logged yet. */
 export function NetStatusNotice({ net, type }: { net: Net; type: TaskType }) {
-  if (LOGGED_EVENT_RULES[type].fromStatuses.includes(net.status)) return null;
+  if (!isBlockedByNetStatus(type, net)) return null;
   return (
     <Banner
       tone="info"

@@ -1,6 +1,7 @@
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import { Banner, EmptyView, KeyValueRow, RowGroup } from '../../../components/ui';
-import { formatCalendarDate, formatDateTime } from '../../../domain/format';
+import { toCalendarDate } from '../../../domain/calendarDates';
+import { formatCalendarDate } from '../../../domain/format';
 import { isOpenTask } from '../../../domain/records/queries';
 import { findAssignee, isOpenTaskOf, UNASSIGNED_LABEL } from '../../../domain/tasks';
 import type { Member } from '../../../generated/zod.gen';
@@ -59,7 +60,10 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
         <KeyValueRow label="Assigned to" value={assignee?.name ?? UNASSIGNED_LABEL} />
         <KeyValueRow label="Due" value={formatCalendarDate(task.dueDate)} />
         <KeyValueRow label="Created by" value={members.get(task.createdBy)?.name} />
-        <KeyValueRow label="Created" value={formatDateTime(task.createdAt)} />
+        <KeyValueRow
+          label="Created on"
+          value={formatCalendarDate(toCalendarDate(task.createdAt))}
+        />
       </RowGroup>
       {isManager && isOpenTask(task) && <ManagerActions task={task} />}
     </DetailScreenLayout>

@@ -54,7 +54,7 @@ export function TaskListScreen({ navigation }: TabScreenProps<'TaskList'>) {
 
   const newTaskAction: HeaderAction = {
     label: 'New task',
-    icon: 'add',
+    icon: 'add-circle-outline',
     onPress: () => navigation.navigate('TaskForm'),
   };
   return (

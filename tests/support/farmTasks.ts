@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays } from 'date-fns';
+
+import type { TestFarm } from './testFarm';
+import { toCalendarDate } from '../../src/domain/calendarDates';
+import type { CalendarDate, Task, TaskCreatePayload } from '../../src/generated/zod.gen';
+
+export function getDateInDays(dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(new Date(), dayCount));
+}
+
+/** By default the diver's inspection, due in a week. Returns the task's id. */
+export async function createFarmTask(
+  farm: TestFarm,
+  fields: Partial<TaskCreatePayload> & { netId: string },
+): Promise<string> {
+  const payload: TaskCreatePayload = {
+    id: randomUUID(),
+    type: 'inspection',
+    assigneeId: farm.members.diver.id,
+    dueDate: getDateInDays(7),
+    ...fields,
+  };
+  await farm.sendOperations('manager', [{ op: 'task.create', payload }]);
+  return payload.id;
+}
+
+export async function pullTasks(farm: TestFarm): Promise<Task[]> {
+  return [...(await farm.pullRecords()).tasks.values()];
+}
