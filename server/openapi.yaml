@@ -291,8 +291,9 @@ paths:
       summary: WebSocket that announces changes to the caller's organisation
       description: |
         The client's first message is `{"accessToken": "…"}`. The server sends `{"type": "changed"}`
-        once the token is accepted and after every change; the client then pulls. It closes with 4401
-        when the token is late, invalid or expired, or the member is deactivated.
+        once the token is accepted and after changes, at most every 100 ms; the client then pulls. It
+        closes with 4401 when the token is late, invalid, expired or revoked, or the member is deactivated
+        or has no organisation. It closes with 1013 when the database is unavailable, and 1001 at shutdown.
       security: []
       responses:
         '101':
@@ -408,7 +409,7 @@ components:
         application/json:
           schema: { $ref: '#/components/schemas/ErrorResponse' }
     ServiceUnavailable:
-      description: The database is unreachable, or a lock timed out. Retry later.
+      description: The database is unreachable, a lock timed out, or the body did not arrive in full. Retry later.
       content:
         application/json:
           schema: { $ref: '#/components/schemas/ErrorResponse' }

@@ -31,12 +31,6 @@ func NewFarm(records Records) *Farm {
 	return farm
 }
 
-// FindMember returns a member that the Selection named.
-func (f *Farm) FindMember(id string) (Member, bool) {
-	member, isFound := f.members[id]
-	return member, isFound
-}
-
 func (f *Farm) upsertRecords(records Records) {
 	for _, organisation := range records.Organisations {
 		f.organisation = organisation

@@ -66,8 +66,18 @@ type Effects struct {
 	Notifications []Notification
 }
 
-// Apply checks the sender's role, the net's version and the rules, in that order. An accepted
-// operation changes the farm, so that the next one sees it. A rejection is an *Error.
+// CheckSender returns an error unless senderID is an active member of the farm.
+func (f *Farm) CheckSender(senderID string) error {
+	sender, exists := f.members[senderID]
+	if !exists {
+		return Errorf(CodeUnauthorized, "member id=%s does not exist", senderID)
+	}
+	return sender.CheckActive()
+}
+
+// Apply takes a sender that CheckSender admits. It checks their role, the net's version and the rules,
+// in that order. An accepted operation changes the farm, so that the next one sees it. A rejection is
+// an *Error.
 func (f *Farm) Apply(operation Operation, senderID string, now time.Time) (Effects, error) {
 	c := ruleContext{
 		farm:        f,
@@ -75,9 +85,6 @@ func (f *Farm) Apply(operation Operation, senderID string, now time.Time) (Effec
 		operationID: operation.ID,
 		createdAt:   clampToNow(operation.CreatedAt, now),
 		now:         now,
-	}
-	if err := c.sender.CheckActive(); err != nil {
-		return Effects{}, err
 	}
 	if !isPermitted(c, operation.Payload) {
 		return Effects{}, Errorf(CodeForbidden, "role=%s may not send this operation", c.sender.Role)

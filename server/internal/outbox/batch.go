@@ -43,11 +43,7 @@ func loadBatch(ctx context.Context, tx *postgres.OrganisationTx, senderID string
 
 	farm := domain.NewFarm(state.Records)
 	// The sender can have been deactivated while the request waited for the lock.
-	sender, isFound := farm.FindMember(senderID)
-	if !isFound {
-		return nil, domain.Errorf(domain.CodeUnauthorized, "member id=%s does not exist", senderID)
-	}
-	if err := sender.CheckActive(); err != nil {
+	if err := farm.CheckSender(senderID); err != nil {
 		return nil, err
 	}
 	outcomes := make(map[string]*domain.Error, len(entries))
@@ -63,6 +59,10 @@ func (b *batch) applyEntry(ctx context.Context, entry entry) (Result, error) {
 	// The stored outcome comes first, or a retry would conflict with the version that it raised itself.
 	if outcome, isRepeat := b.outcomes[operationID]; isRepeat {
 		return Result{Error: outcome}, nil
+	}
+	// An earlier operation of the batch can have deactivated the sender.
+	if err := b.farm.CheckSender(b.senderID); err != nil {
+		return b.rejectOperation(operationID, err)
 	}
 	if entry.decodeError != nil {
 		return b.rejectOperation(operationID, entry.decodeError)
