@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { FarmRecords, RecordChanges } from '../../src/domain/records/farmRecords';
+import { isOpenTask } from '../../src/domain/records/queries';
 import type { AlertKind, AlertRecord, Member } from '../../src/generated/zod.gen';
 
 /** The alerts that an accepted operation causes. `records` is the state before its `changes`. */
@@ -30,7 +31,7 @@ export function createAlerts(
     }
   }
   for (const task of changes.tasks ?? []) {
-    if (task.assigneeId === records.tasks.get(task.id)?.assigneeId) continue;
+    if (!isOpenTask(task) || task.assigneeId === records.tasks.get(task.id)?.assigneeId) continue;
     const verb = task.type === 'wash' ? 'wash' : 'inspect';
     const text = `New task: ${verb} net ${getNetCode(task.netId)}.`;
     addAlerts((member) => member.id === task.assigneeId, 'task_assigned', text);

@@ -58,12 +58,38 @@ describeOnBothServers('alerts that operations cause', (getServer) => {
     expect(await listReceivedAlerts()).toEqual([{ role: 'manager', kind: 'event_not_applied' }]);
   });
 
-  it('alerts the assignee of a new task', async () => {
-    const task = { id: randomUUID(), netId, type: 'inspection', dueDate: '2027-03-15' } as const;
-    const payload = { ...task, assigneeId: farm.members.diver.id };
+  describe("a diver's new task", () => {
+    const DIVER_ALERT = { role: 'diver', kind: 'task_assigned' };
+    const id = randomUUID();
 
-    await farm.sendOperations('manager', [{ op: 'task.create', payload }]);
+    beforeEach(async () => {
+      const assigneeId = farm.members.diver.id;
+      const payload = { id, netId, assigneeId, type: 'inspection', dueDate: '2027-03-15' } as const;
+      await farm.sendOperations('manager', [{ op: 'task.create', payload }]);
+    });
 
-    expect(await listReceivedAlerts()).toEqual([{ role: 'diver', kind: 'task_assigned' }]);
+    function reassignToManager(status: 'open' | 'cancelled') {
+      const payload = { id, status, assigneeId: farm.members.manager.id };
+      return farm.sendOperations('manager', [{ op: 'task.update', payload }]);
+    }
+
+    it('alerts the diver', async () => {
+      expect(await listReceivedAlerts()).toEqual([DIVER_ALERT]);
+    });
+
+    it('alerts the next assignee when it is reassigned', async () => {
+      await reassignToManager('open');
+
+      expect(await listReceivedAlerts()).toEqual([
+        { ...DIVER_ALERT, role: 'manager' },
+        DIVER_ALERT,
+      ]);
+    });
+
+    it('alerts nobody else when it is reassigned and cancelled at once', async () => {
+      await reassignToManager('cancelled');
+
+      expect(await listReceivedAlerts()).toEqual([DIVER_ALERT]);
+    });
   });
 });

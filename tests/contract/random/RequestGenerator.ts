@@ -5,7 +5,7 @@ import { replayOperations } from '../../../src/domain/operations/replayOperation
 import type { OperationInput } from '../../../src/domain/operations/types';
 import { findVersionedNet } from '../../../src/domain/operations/versions';
 import type { FarmRecords } from '../../../src/domain/records/farmRecords';
-import { zRole, type Operation, type Role } from '../../../src/generated/zod.gen';
+import { zOperation, zRole, type Operation, type Role } from '../../../src/generated/zod.gen';
 import { TEST_IDS } from '../../support/records';
 
 export const OPERATION_NAMES = Object.keys(PAYLOAD_FACTORIES) as Operation['op'][];
@@ -91,6 +91,8 @@ export class RequestGenerator {
 
   /** Replaces one payload field, or adds an unknown one. */
   private corruptOperation(operation: Operation): Operation {
+    // With two invalid fields, each server is free to name either.
+    if (!zOperation.safeParse(operation).success) return operation;
     const fieldName = this.values.pickItem([...Object.keys(operation.payload), 'unknownField']);
     const payload = { ...operation.payload, [fieldName]: this.values.pickItem(SUBSTITUTE_VALUES) };
     return { ...operation, payload } as Operation;
