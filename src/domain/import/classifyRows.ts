@@ -10,6 +10,8 @@ interface ClassifiedRows {
 }
 
 const TOTAL_LABEL_PATTERN = /^((grand |sub-? ?)?totals?($|[\s:])|(sum|count|average):?$)/i;
+/** From this width, a row of two cells can be a note, such as "Checked by" and a name. */
+const WIDE_TABLE_COLUMN_COUNT = 6;
 
 function countWords(text: string): number {
   return text.split(' ').length;
@@ -37,26 +39,27 @@ function createProseTest(codes: string[]): (text: string) => boolean {
 
 /** Separates the rows that describe nets from what people write between and below them. */
 export function classifyRows({ header, rows }: Table, codeIndex: number): ClassifiedRows {
+  const maxNoteCellCount = header.cells.length >= WIDE_TABLE_COLUMN_COUNT ? 2 : 1;
   const entries = rows
     .filter((row) => !isRepeatedHeader(row, header))
     .map((row) => {
-      const filledCells = listFilledCells(row);
-      return { row, isTotal: isTotalRow(filledCells), hasOneCell: filledCells.length === 1 };
+      const cells = listFilledCells(row);
+      return { row, isTotal: isTotalRow(cells), isSparse: cells.length <= maxNoteCellCount };
     });
 
-  // A row with nothing but a code is a net, so a lone cell is compared with the other rows' codes.
+  // A row with nothing but a code is a net, so a sparse row is compared with the other rows' codes.
   const isProse = createProseTest(
     entries
-      .filter(({ isTotal, hasOneCell }) => !isTotal && !hasOneCell)
+      .filter(({ isTotal, isSparse }) => !isTotal && !isSparse)
       .map(({ row }) => row.cells[codeIndex] ?? '')
       .filter((code) => code !== ''),
   );
 
   const result: ClassifiedRows = { dataRows: [], ignoredRows: [] };
-  for (const { row, isTotal, hasOneCell } of entries) {
-    const loneCell = hasOneCell ? row.cells[codeIndex] || row.cells[0] : undefined;
-    const isIgnored = isTotal || (loneCell ? isProse(loneCell) : false);
-    (isIgnored ? result.ignoredRows : result.dataRows).push(row);
+  for (const { row, isTotal, isSparse } of entries) {
+    const text = row.cells[codeIndex] || row.cells[0] || '';
+    const isNote = isSparse && text !== '' && isProse(text);
+    (isTotal || isNote ? result.ignoredRows : result.dataRows).push(row);
   }
   return result;
 }

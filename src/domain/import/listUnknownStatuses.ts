@@ -17,13 +17,18 @@ export function listUnknownStatuses(
   const statusColumn = columns.find(({ field }) => field === 'status');
   if (!statusColumn) return [];
 
-  const statusesByKeyword = new Map<string, UnknownStatus>();
+  const rowCountsByWord = new Map<string, number>();
   for (const { cells } of rows) {
     const word = cells[statusColumn.index] ?? '';
+    rowCountsByWord.set(word, (rowCountsByWord.get(word) ?? 0) + 1);
+  }
+
+  const statusesByKeyword = new Map<string, UnknownStatus>();
+  for (const [word, rowCount] of rowCountsByWord) {
     if (isBlankCell(word) || findStatus(word)) continue;
     const keyword = normalizeKeyword(word);
     const status = statusesByKeyword.get(keyword) ?? { keyword, word, rowCount: 0 };
-    status.rowCount += 1;
+    status.rowCount += rowCount;
     statusesByKeyword.set(keyword, status);
   }
   return [...statusesByKeyword.values()];

@@ -1,4 +1,4 @@
-import { MAX_ROW_COUNT } from './fileLimits';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './fileLimits';
 import { matchHeadings } from './headings';
 import { listFilledCells, splitRows } from './splitRows';
 import type { RegisterError, RegisterErrorCode, TableRow } from './types';
@@ -71,6 +71,7 @@ export function readTable(fileText: string, hasHeader: boolean): Table | Registe
   const text = fullText.replace(SEPARATOR_LINE_PATTERN, '');
   const position = findHeader(text, statedSeparator ? [statedSeparator] : SEPARATORS);
   if (!position) return createFileError('no_rows');
+  if (position.cellCount > MAX_COLUMN_COUNT) return createFileError('too_many_columns');
 
   // The header, a row of units and one row too many are enough to know that a file is too long.
   const maxRowCount = position.rowIndex + MAX_ROW_COUNT + 3;

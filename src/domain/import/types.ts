@@ -42,6 +42,7 @@ export type RegisterErrorCode =
   // The whole file
   | 'no_rows'
   | 'too_many_rows'
+  | 'too_many_columns'
   | 'unclosed_quote'
   | 'missing_code_column'
   // One cell

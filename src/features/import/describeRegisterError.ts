@@ -1,5 +1,5 @@
 import { formatCount } from '../../domain/format';
-import { MAX_ROW_COUNT } from '../../domain/import/fileLimits';
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../../domain/import/fileLimits';
 import { getNumberReadings } from '../../domain/import/numberCells';
 import type { RegisterError } from '../../domain/import/types';
 import { FIELD_UNITS, type Unit } from '../../domain/import/units';
@@ -38,6 +38,8 @@ export function describeRegisterError(error: RegisterError): string {
       return 'This file has no nets. It needs a row of headings, then one row for each net.';
     case 'too_many_rows':
       return `This file has more than ${formatCount(MAX_ROW_COUNT, 'row')}. Split it into smaller files and import each one.`;
+    case 'too_many_columns':
+      return `This file has more than ${MAX_COLUMN_COUNT} columns. Delete those that you do not need.`;
     case 'unclosed_quote':
       return `Row ${rowNumber} has a stray quotation mark ("). Remove it and choose the file again.`;
     case 'missing_code_column':
@@ -67,7 +69,7 @@ export function describeRegisterError(error: RegisterError): string {
     case 'future_date':
       return `${value} is in the future. Enter the day on which the work was done.`;
     case 'unknown_status':
-      return `${value} is not a status. Use Deployed, Clean, Dirty, In repair or Storage.`;
+      return `You chose no status for ${value}. To import this row, go back and choose one.`;
     case 'unknown_location_kind':
       return `${value} is not a location type. Use Cage, Warehouse or Washing station.`;
     case 'invalid_boolean':

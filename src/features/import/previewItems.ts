@@ -59,7 +59,7 @@ function listSections(plan: ImportPlan, ignoredRows: readonly TableRow[]): Secti
     },
     {
       title: 'Already in Netloft',
-      hint: 'These rows are skipped, and the nets stay as they are.',
+      hint: 'These nets stay as they are.',
       collapsedCount: 5,
       items: plan.existingRows.map(({ rowNumber, net }) => ({
         type: 'skipped',

@@ -31,11 +31,20 @@ function listFieldOptions(otherColumns: RegisterColumn[]): Option<RegisterField 
   return [{ value: undefined, label: 'Do not import' }, ...fieldOptions];
 }
 
+/** Names what would be lost, since those columns can lie below the visible ones. */
+function describeMapping(columns: RegisterColumn[]): string {
+  const [firstColumn, ...otherColumns] = columns.filter(({ field }) => !field);
+  if (!firstColumn) return 'Every column is matched.';
+  const name = quoteCell(firstColumn.name);
+  return otherColumns.length === 0
+    ? `${name} is not imported.`
+    : `${name} and ${formatCount(otherColumns.length, 'other')} are not imported.`;
+}
+
 export function ColumnsStep(props: ColumnsStepProps) {
   const { fileName, stepText, columns, hasHeader, onChange, onContinue } = props;
   const [openColumn, setOpenColumn] = useState<RegisterColumn>();
   const hasCode = columns.some(({ field }) => field === 'code');
-  const mappedCount = columns.filter(({ field }) => field).length;
 
   return (
     <DetailScreenLayout
@@ -46,7 +55,7 @@ export function ColumnsStep(props: ColumnsStepProps) {
       <StepHeading
         stepText={stepText}
         title="Check the columns"
-        message={`${mappedCount} of ${columns.length} matched. Tap one to change it.`}
+        message={`${describeMapping(columns)} Tap a column to change it.`}
       />
       {!hasCode && (
         <Banner tone="warning" message="Choose the column that holds each net's code." />

@@ -34,7 +34,7 @@ export function DefaultsCard(props: DefaultsCardProps) {
 
   return (
     <Card title="Missing values">
-      <ThemedText color="textSecondary">Choose what to use where the file is blank.</ThemedText>
+      <ThemedText color="textSecondary">Choose what to use for empty cells.</ThemedText>
       {isNeeded('status') && (
         <OptionInput
           label="Status"

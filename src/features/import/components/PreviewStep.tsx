@@ -41,7 +41,7 @@ export function PreviewStep(props: PreviewStepProps) {
   const header = (
     <View style={styles.header}>
       <StepHeading stepText={stepText} title="Preview" message="Nothing has been saved yet." />
-      <PreviewSummary plan={plan} />
+      <PreviewSummary plan={plan} ignoredRowCount={register.ignoredRows.length} />
     </View>
   );
 

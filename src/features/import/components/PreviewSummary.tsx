@@ -6,7 +6,13 @@ import type { ImportPlan } from '../../../domain/import/planImport';
 import { theme } from '../../../theme/theme';
 import { countErrorRows, describeNewLocations, hasFailedInitialTest } from '../describePlan';
 
-export function PreviewSummary({ plan }: { plan: ImportPlan }) {
+interface PreviewSummaryProps {
+  plan: ImportPlan;
+  ignoredRowCount: number;
+}
+
+export function PreviewSummary({ plan, ignoredRowCount }: PreviewSummaryProps) {
+  const skippedCount = plan.existingRows.length + ignoredRowCount;
   const errorRowCount = countErrorRows(plan);
   const failedCount = plan.nets.filter(({ net }) => hasFailedInitialTest(net)).length;
   return (
@@ -20,6 +26,11 @@ export function PreviewSummary({ plan }: { plan: ImportPlan }) {
               {formatCount(plan.nets.length, 'new net')}
             </ThemedText>
             <ThemedText color="accentDark">{describeNewLocations(plan)}</ThemedText>
+            {skippedCount > 0 && (
+              <ThemedText color="accentDark">
+                {formatCount(skippedCount, 'row')} skipped, listed below
+              </ThemedText>
+            )}
           </View>
         </Card>
       )}

@@ -48,7 +48,8 @@ export function ProgressStep({ fileName, plan, importRun }: ProgressStepProps) {
       return <EmptyView icon="cloud-upload-outline" title={title} message={message} />;
     }
     const title = `${formatCount(sentCount, 'net')} imported`;
-    return <EmptyView icon="checkmark" title={title} message="The import is finished." />;
+    const message = 'To link their tags, open Tag nets under More.';
+    return <EmptyView icon="checkmark" title={title} message={message} />;
   }
 
   const footer =
