@@ -1,3 +1,4 @@
+import { findDefaultDestination } from './defaultDestination';
 import type { Net, NetStatus, Role, SiteLocation } from '../generated/zod.gen';
 import { createEventDraft, createQuickActionDraft, type OperationDraft } from './operations/drafts';
 import {
@@ -97,12 +98,12 @@ export function createBulkDraft(netId: string, request: BulkRequest): OperationD
   }
 }
 
-/** The farm's only warehouse, or the one that already holds all of `nets`. */
+/** The warehouse that Store preselects. Nets from several sites get none. */
 export function findDefaultWarehouse(
   nets: readonly Net[],
   locations: readonly SiteLocation[],
 ): SiteLocation | undefined {
-  const warehouses = locations.filter(({ kind }) => isLocationKindAllowed('storage', kind));
-  if (warehouses.length === 1) return warehouses[0];
-  return warehouses.find(({ id }) => nets.every(({ locationId }) => locationId === id));
+  const [firstNet] = nets;
+  if (!firstNet || nets.some(({ siteId }) => siteId !== firstNet.siteId)) return undefined;
+  return findDefaultDestination(firstNet, 'move_to_storage', locations);
 }
