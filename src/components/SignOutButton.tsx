@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAsyncAction } from './hooks/useAsyncAction';
-import { Banner, Button, ConfirmationSheet } from './ui';
+import { Banner, Button, ConfirmationSheet, ThemedText } from './ui';
 import { formatCount } from '../domain/format';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectNotSentCount } from '../store/outbox/notSentSelectors';
@@ -40,7 +40,6 @@ export function SignOutButton({ variant }: { variant: 'text' | 'dangerSecondary'
           isDestructive
           isBusy={isBusy}
           errorMessage={errorMessage}
-          message="You will need a connection to sign in again."
           onConfirm={run}
           onClose={() => setIsConfirming(false)}
         >
@@ -48,9 +47,12 @@ export function SignOutButton({ variant }: { variant: 'text' | 'dangerSecondary'
             <Banner
               tone="warning"
               title={`${formatCount(unsentCount, 'change has', 'changes have')} not been sent`}
-              message="Your work is kept on this phone, but your team will not get it until you sign in here again."
+              message="Your team cannot see this work yet. It stays on this phone for your next sign-in."
             />
           )}
+          <ThemedText color="textSecondary">
+            You will need a connection to sign in again.
+          </ThemedText>
         </ConfirmationSheet>
       )}
     </>

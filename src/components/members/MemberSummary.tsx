@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from './MemberAvatar';
@@ -6,8 +5,8 @@ import type { Member } from '../../generated/zod.gen';
 import { theme } from '../../theme/theme';
 import { ThemedText } from '../ui';
 
-/** The first row of a RowGroup about a member. `children` is shown at its end. */
-export function MemberSummary({ member, children }: { member: Member; children?: ReactNode }) {
+/** The first row of a RowGroup about a member. */
+export function MemberSummary({ member }: { member: Member }) {
   return (
     <View style={styles.row}>
       <MemberAvatar member={member} isLarge />
@@ -19,7 +18,6 @@ export function MemberSummary({ member, children }: { member: Member; children?:
           {member.email}
         </ThemedText>
       </View>
-      {children}
     </View>
   );
 }

@@ -44,9 +44,9 @@ export const selectActiveMemberCount = createSelector(
   (members) => members.filter(({ active }) => active).length,
 );
 
-export const selectOpenTaskCount = createSelector(
+export const selectMemberOpenTasks = createSelector(
   (state: RootState) => selectRecords(state).tasks,
   (_state: RootState, memberId: string) => memberId,
   (tasks, memberId) =>
-    [...tasks.values()].filter((task) => task.assigneeId === memberId && isOpenTask(task)).length,
+    [...tasks.values()].filter((task) => task.assigneeId === memberId && isOpenTask(task)),
 );

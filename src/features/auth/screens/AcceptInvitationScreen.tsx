@@ -32,8 +32,7 @@ export function AcceptInvitationScreen({ route }: SignedOutScreenProps<'AcceptIn
       onSave={(request) => dispatch(acceptInvitation(request))}
     >
       <ThemedText color="textSecondary">
-        Use the address and the code from your invitation email. If you have none, or it has
-        expired, ask your site manager.
+        Use the address and the code from your invitation email.
       </ThemedText>
       <FormInput
         {...OWN_EMAIL_INPUT_PROPS}
@@ -46,6 +45,7 @@ export function AcceptInvitationScreen({ route }: SignedOutScreenProps<'AcceptIn
         control={control}
         name="verificationCode"
         label="Invitation code"
+        hint="Missing or expired? Ask your site manager."
         onNext={() => setFocus('name')}
       />
       <FormInput

@@ -28,8 +28,7 @@ export function OrganisationSetupScreen() {
   return (
     <ScreenLayout title="Organisation setup" footer={footer}>
       <ThemedText color="textSecondary">
-        Name your organisation and its first site. As its site manager, you can then add nets and
-        invite your crew.
+        Name your farm. As its site manager, you then add nets and invite your crew.
       </ThemedText>
       <FormInput
         control={form.control}

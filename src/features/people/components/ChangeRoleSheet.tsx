@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { RoleOptions } from './RoleOptions';
+import { UnassignedTasksBanner } from './UnassignedTasksBanner';
 import { ConfirmationSheet } from '../../../components/ui';
 import { ROLE_LABELS } from '../../../domain/labels';
 import type { Member } from '../../../generated/zod.gen';
@@ -26,6 +27,7 @@ export function ChangeRoleSheet({ member, onClose }: { member: Member; onClose: 
       onClose={onClose}
     >
       <RoleOptions value={role} onChange={setRole} />
+      {member.active && <UnassignedTasksBanner changedMember={{ ...member, role }} />}
     </ConfirmationSheet>
   );
 }

@@ -1,13 +1,11 @@
+import { UnassignedTasksBanner } from './UnassignedTasksBanner';
 import { Banner, ConfirmationSheet } from '../../../components/ui';
-import { formatCount } from '../../../domain/format';
 import type { Member } from '../../../generated/zod.gen';
-import { useAppSelector, useSession } from '../../../store/hooks';
-import { selectOpenTaskCount } from '../peopleSelectors';
+import { useSession } from '../../../store/hooks';
 import { useUpdateMember } from '../useUpdateMember';
 
 export function DeactivateSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const isOwnAccount = useSession().member.id === member.id;
-  const openTaskCount = useAppSelector((state) => selectOpenTaskCount(state, member.id));
   const { run, ...updateState } = useUpdateMember(onClose);
 
   return (
@@ -24,12 +22,7 @@ export function DeactivateSheet({ member, onClose }: { member: Member; onClose: 
       onConfirm={() => run({ id: member.id, active: false }, `${member.name} deactivated`)}
       onClose={onClose}
     >
-      {openTaskCount > 0 && (
-        <Banner
-          tone="warning"
-          message={`${formatCount(openTaskCount, 'open task')} will be unassigned.`}
-        />
-      )}
+      <UnassignedTasksBanner changedMember={{ ...member, active: false }} />
       {member.role === 'manager' && (
         <Banner tone="warning" message="Invitations sent from this account will be revoked." />
       )}

@@ -57,8 +57,10 @@ export function PendingInvitationSheet({ invitation, onClose }: PendingInvitatio
   );
   return (
     <Sheet title="Invitation" footer={footer} onClose={onClose}>
+      <ThemedText color="textSecondary">
+        Sent to <ThemedText font="bodyBold">{email}</ThemedText>
+      </ThemedText>
       <RowGroup>
-        <KeyValueRow label="Sent to" value={email} />
         <KeyValueRow label="Role" value={ROLE_LABELS[role]} />
         <KeyValueRow label={isExpired ? 'Expired' : 'Expires'} value={formatDateTime(expiresAt)} />
       </RowGroup>

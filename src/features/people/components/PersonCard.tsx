@@ -22,7 +22,7 @@ export function PersonCard({ avatar, title, details, onPress }: PersonCardProps)
       <View style={styles.text}>
         <ThemedText font="bodyBold">{title}</ThemedText>
         <ThemedText font="small" color="textSecondary">
-          {details.join(' · ')}
+          {details.join('\n')}
         </ThemedText>
       </View>
       <Icon name="chevron-forward" size={18} />

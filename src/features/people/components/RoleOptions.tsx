@@ -13,7 +13,7 @@ const ROLE_DESCRIPTIONS: Record<Role, string> = {
 };
 
 interface RoleOptionsProps {
-  value: Role | undefined;
+  value: Role;
   onChange: (role: Role) => void;
 }
 

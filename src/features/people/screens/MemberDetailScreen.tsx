@@ -20,12 +20,12 @@ import { selectMembersById } from '../../../store/selectors';
 import { ChangeRoleSheet } from '../components/ChangeRoleSheet';
 import { DeactivateSheet } from '../components/DeactivateSheet';
 import { ReactivateSheet } from '../components/ReactivateSheet';
-import { selectOpenTaskCount } from '../peopleSelectors';
+import { selectMemberOpenTasks } from '../peopleSelectors';
 
 export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
   const { memberId } = route.params;
   const membersById = useAppSelector(selectMembersById);
-  const openTaskCount = useAppSelector((state) => selectOpenTaskCount(state, memberId));
+  const openTaskCount = useAppSelector((state) => selectMemberOpenTasks(state, memberId).length);
   const isPending = useAppSelector((state) => selectPendingRecordIds(state).has(memberId));
   const [openSheet, setOpenSheet] = useState<'role' | 'deactivate' | 'reactivate'>();
   const closeSheet = () => setOpenSheet(undefined);

@@ -5,7 +5,7 @@ import { useServices } from '../../../components/hooks/useServices';
 import { MemberSummary } from '../../../components/members/MemberSummary';
 import { NotificationToggle } from '../../../components/NotificationToggle';
 import { SignOutButton } from '../../../components/SignOutButton';
-import { IconButton, KeyValueRow, RowGroup, SectionHeading } from '../../../components/ui';
+import { KeyValueRow, LinkRow, RowGroup, SectionHeading } from '../../../components/ui';
 import { ROLE_LABELS } from '../../../domain/labels';
 import { useAppSelector, useSession } from '../../../store/hooks';
 import { selectOrganisation } from '../../../store/selectors';
@@ -21,16 +21,10 @@ export function SettingsScreen() {
   return (
     <DetailScreenLayout title="Settings">
       <RowGroup>
-        <MemberSummary member={member}>
-          <IconButton
-            label="Edit name"
-            icon="create-outline"
-            color="accent"
-            onPress={() => setIsEditingName(true)}
-          />
-        </MemberSummary>
+        <MemberSummary member={member} />
         <KeyValueRow label="Role" value={ROLE_LABELS[member.role]} />
         <KeyValueRow label="Organisation" value={organisation?.name} />
+        <LinkRow title="Edit name" onPress={() => setIsEditingName(true)} />
       </RowGroup>
       <SyncSection />
       <SectionHeading title="This phone" />

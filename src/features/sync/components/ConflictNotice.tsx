@@ -31,8 +31,8 @@ function ConflictDialog() {
 
   const introduction =
     conflicts.length === 1
-      ? 'Their change arrived before yours. This is the net now.'
-      : `Their changes arrived before yours. These are the ${formatCount(conflicts.length, 'net')} now.`;
+      ? 'Their change arrived before yours. This is how the net stands now.'
+      : `Their changes arrived before yours. This is how the ${formatCount(conflicts.length, 'net')} stand now.`;
   return (
     <OverlayDialog title="Net changed by another user" onClose={closeDialog}>
       {/* Not a CardList, which cannot shrink to the height of its rows. */}
@@ -60,5 +60,5 @@ export function ConflictNotice() {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
-  conflict: { gap: theme.space.xs, marginTop: theme.space.md },
+  conflict: { gap: theme.space.xs, marginTop: theme.space.lg },
 });

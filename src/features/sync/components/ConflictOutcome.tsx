@@ -23,13 +23,13 @@ export function ConflictOutcome({ conflict, onOpenNotSent }: ConflictOutcomeProp
         <Banner
           tone="warning"
           title={eventsText ? `Not applied: ${eventsText}` : undefined}
-          message="What you logged is kept in the timeline, but did not change the net."
+          message="What you logged is kept in the timeline, but did not change the net's status or location."
         />
       )}
       {hasRejectedEdit && (
         <Banner
           tone="warning"
-          message="Your edit no longer fits this net. It is kept under Not sent."
+          message="Your edit could not be applied. It is kept under Not sent."
           action={{ label: 'Open Not sent', onPress: onOpenNotSent }}
         />
       )}

@@ -42,7 +42,7 @@ export function OverlayDialog({ title, onClose, children }: OverlayDialogProps) 
     >
       <View style={styles.dialog}>
         <View style={styles.header}>
-          <IconCircle icon="git-compare-outline" tone="warning" />
+          <IconCircle icon="warning-outline" tone="warning" />
           <ThemedText
             role="heading"
             font="heading3"

@@ -35,9 +35,6 @@ export function FirstSyncScreen() {
       <ThemedText role="heading" font="heading2" isCentered>
         Getting your farm ready
       </ThemedText>
-      <ThemedText color="textSecondary" isCentered>
-        Your nets and their history are saved on this phone, so that you can work without signal.
-      </ThemedText>
       {failure && !isSyncing ? (
         <>
           <Banner
@@ -48,7 +45,12 @@ export function FirstSyncScreen() {
           <Button label="Try again" isLarge onPress={retry.run} />
         </>
       ) : (
-        <LoadingView message={describeProgress(recordCount)} />
+        <>
+          <ThemedText color="textSecondary" isCentered>
+            Netloft keeps a copy of your nets on this phone, so you can work without signal.
+          </ThemedText>
+          <LoadingView message={describeProgress(recordCount)} />
+        </>
       )}
       <SignOutButton variant="text" />
     </BrandedScreenLayout>

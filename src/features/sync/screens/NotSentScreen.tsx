@@ -38,7 +38,7 @@ function ListHeader() {
         <Banner
           tone="warning"
           title={`${formatCount(unreadableCount, 'saved change')} cannot be read`}
-          message="Nothing has been deleted. Updating Netloft may fix this. Do not remove the app, and check that your recent work is in the activity log."
+          message="Nothing is deleted, and updating Netloft may fix this. Check that your recent work is in the activity log."
         />
       )}
       {hasEntries && (

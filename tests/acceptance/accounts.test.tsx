@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ApiCaller } from '../../dev/seed/ApiCaller';
+import {
+  requestCode,
+  submitInvitation,
+  submitInvitationCode,
+  submitRegistration,
+  submitSignIn,
+} from '../support/accountActions';
+import { createPhone, renderApp, renderAppAs } from '../support/renderApp';
+import { startGoServer, type TestServer } from '../support/servers';
+import { createAccountFields, createTestFarm } from '../support/testFarm';
+import { openFromMore, openTab, pressButton, typeText } from '../support/userActions';
+
+let server: TestServer;
+
+beforeAll(async () => {
+  server = await startGoServer();
+});
+afterAll(() => server.stop());
+
+it('check 1: a new account sets up its organisation, sees "No nets yet" and is a manager', async () => {
+  renderApp(createPhone(server));
+  await submitRegistration(server, createAccountFields('manager'));
+
+  await typeText('Organisation name', 'Fjord Salmon');
+  await typeText('First site name', 'Frøya');
+  await pressButton('Create organisation');
+
+  expect(await screen.findByText('No nets yet')).toBeOnTheScreen();
+  await openTab('More');
+  expect(await screen.findByText('Maren Holm · Site manager')).toBeOnTheScreen();
+});
+
+it.each(['bjørn@example.no', 'a&b@example.no'])(
+  "takes an invitation for %s from the People screen to the new member's Home",
+  async (email) => {
+    const farm = await createTestFarm(server);
+    await renderAppAs(farm, 'manager');
+    await openFromMore('People');
+    await submitInvitation(email, 'Workshop staff');
+    await screen.findByText('Invitation sent');
+    await screen.unmountAsync();
+    renderApp(createPhone(server));
+
+    const account = { email, name: 'Bjørn Aas', password: 'blåskjell' };
+    await submitInvitationCode(account, await server.readVerificationCode(email));
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    const actualMembers = [...(await farm.pullRecords()).members.values()];
+    expect(actualMembers).toContainEqual(
+      expect.objectContaining({ email, name: 'Bjørn Aas', role: 'workshop' }),
+    );
+  },
+);
+
+it('takes a password reset from Sign-in to Home, and the new password works', async () => {
+  const { email } = (await createTestFarm(server)).members.diver;
+  const password = 'a new password';
+  renderApp(createPhone(server));
+
+  await requestCode('Forgot password?', email);
+  await typeText('Code', await server.readVerificationCode(email));
+  await typeText('New password', password);
+  await pressButton('Save and sign in');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  const caller = new ApiCaller(server.baseUrl);
+  const actual = await caller.sendRequest('POST', '/auth/login', { email, password });
+  expect(actual.status).toBe(200);
+});
+
+it('signs a deactivated member out without a touch, and refuses their next sign-in', async () => {
+  const farm = await createTestFarm(server);
+  const { diver } = farm.members;
+  await renderAppAs(farm, 'diver');
+
+  await farm.sendOperations('manager', [
+    { op: 'member.update', payload: { id: diver.id, active: false } },
+  ]);
+  await screen.findByText('Any unsent work is kept on this phone.');
+  await submitSignIn(diver);
+
+  await waitFor(() =>
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'This account has been deactivated. Ask your site manager.',
+    ),
+  );
+});
