@@ -35,5 +35,6 @@ export function useNetQuery({ route, navigation }: TabScreenProps<'NetList'>, to
   const nets = useMemo(() => searchNets(filteredNets, searchText), [filteredNets, searchText]);
 
   const isFiltered = searchText.trim() !== '' || Object.values(filter).some(Boolean);
-  return { nets, searchText, setSearchText, filter, setFilter, isFiltered, resetQuery };
+  const hasAnyNets = allNets.length > 0;
+  return { nets, hasAnyNets, searchText, setSearchText, filter, setFilter, isFiltered, resetQuery };
 }

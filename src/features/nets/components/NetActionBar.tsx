@@ -101,15 +101,15 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: theme.space.xs,
     minHeight: theme.size.largeControl,
+    paddingHorizontal: 2,
     paddingVertical: theme.space.sm,
     borderWidth: 1.5,
     borderColor: theme.color.accent,
     borderRadius: theme.radius.card,
   },
   primary: { backgroundColor: theme.color.accent },
-  inline: { flexDirection: 'row', gap: theme.space.sm, paddingHorizontal: theme.space.xs },
+  inline: { flexDirection: 'row', justifyContent: 'center', gap: theme.space.sm },
   label: { flexShrink: 1 },
 });

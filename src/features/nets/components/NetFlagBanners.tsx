@@ -28,7 +28,7 @@ export function NetFlagBanners({ net }: { net: Net }) {
         <Banner
           tone="danger"
           title={describeFailedTest(location)}
-          message="It must pass a new strength test before it is deployed."
+          message="This net stays flagged until it passes a new strength test."
         />
       )}
       {dueFlag && (

@@ -7,22 +7,20 @@ import { getLastTestMinimumKg, isBelowRaisedMinimum } from '../../../domain/last
 import type { Net } from '../../../generated/zod.gen';
 import { selectIsHistoryLoaded } from '../../../store/cache/cacheSlice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectNetTimeline } from '../netSelectors';
+import { selectNetEvents } from '../netSelectors';
 
 function TestOutcomeBadges({ net }: { net: Net }) {
-  const events = useAppSelector((state) => selectNetTimeline(state, net.id));
+  const events = useAppSelector((state) => selectNetEvents(state, net.id));
   const minimumKg = getLastTestMinimumKg(net, events);
   const outcome = describeTestOutcome(net.testPassed, minimumKg);
+  const hasMinimumChanged = minimumKg > 0 && minimumKg !== net.minimumStrengthKg;
+  const passTone = minimumKg > 0 ? 'success' : 'neutral';
   return (
     <>
-      {minimumKg === 0 ? (
-        <Badge label={outcome} tone="neutral" />
-      ) : (
-        <Badge
-          label={`${outcome} · minimum ${minimumKg} kg`}
-          tone={hasFailedTest(net) ? 'danger' : 'success'}
-        />
-      )}
+      <Badge
+        label={hasMinimumChanged ? `${outcome} · minimum was ${minimumKg} kg` : outcome}
+        tone={hasFailedTest(net) ? 'danger' : passTone}
+      />
       {isBelowRaisedMinimum(net) && <Badge label="Below the current minimum" tone="warning" />}
     </>
   );

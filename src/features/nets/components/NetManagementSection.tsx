@@ -22,11 +22,11 @@ export function NetManagementSection({ net }: { net: Net }) {
             onPress={() => navigation.navigate('TaskForm', { netId: net.id })}
           />
         )}
-        {!net.archived && (
+        {hasTag && !net.archived && (
           <LinkRow
             icon="pricetag-outline"
-            title={hasTag ? 'Replace tag' : 'Link to existing net'}
-            subtitle={`Scan a new tag for ${net.code}`}
+            title="Replace tag"
+            subtitle="When it is lost or damaged"
             onPress={() => navigation.navigate('LinkTag', { netId: net.id })}
           />
         )}

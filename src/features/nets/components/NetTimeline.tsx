@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { selectIsHistoryLoaded } from '../../../store/cache/cacheSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { theme } from '../../../theme/theme';
-import { selectNetTimeline } from '../netSelectors';
+import { selectNetEvents } from '../netSelectors';
 
 interface NetTimelineProps {
   netId: string;
@@ -18,7 +18,7 @@ interface NetTimelineProps {
 export function NetTimeline({ netId, header, refreshControl }: NetTimelineProps) {
   const navigation = useAppNavigation();
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
-  const events = useAppSelector((state) => selectNetTimeline(state, netId));
+  const events = useAppSelector((state) => selectNetEvents(state, netId));
   const emptyView = isHistoryLoaded ? (
     <EmptyView
       icon="time-outline"

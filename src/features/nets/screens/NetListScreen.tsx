@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useTodayNumber } from '../../../components/hooks/useNow';
 import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshControl';
@@ -8,20 +7,21 @@ import {
   Button,
   CardList,
   ScreenLayout,
-  SearchInput,
   type ButtonAction,
   type HeaderAction,
 } from '../../../components/ui';
+import { listBulkActions } from '../../../domain/bulkActions';
 import { formatCount } from '../../../domain/format';
 import type { Net } from '../../../generated/zod.gen';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
-import { theme } from '../../../theme/theme';
+import { ListScrollReset } from '../components/ListScrollReset';
 import { LongPressNetCard } from '../components/LongPressNetCard';
 import { NetExportSheet } from '../components/NetExportSheet';
 import { NetFilterBar } from '../components/NetFilterBar';
 import { NetListEmptyView } from '../components/NetListEmptyView';
 import { NetListSummary } from '../components/NetListSummary';
+import { NetSearchInput } from '../components/NetSearchInput';
 import { useNetQuery } from '../useNetQuery';
 import { useNetSelection } from '../useNetSelection';
 
@@ -33,7 +33,7 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
   const selection = useNetSelection();
   const [isExporting, setIsExporting] = useState(false);
 
-  const canSelect = member.role !== 'diver' && !filter.isArchived;
+  const canSelect = listBulkActions(member.role).length > 0 && !filter.isArchived;
   const isSelecting = canSelect && selection.isActive;
   const { selectedIds, toggleNet, startSelection } = selection;
 
@@ -44,37 +44,40 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
   const renderNet = useCallback(
     ({ item: net }: { item: Net }) => {
       const cardProps = { net, todayNumber };
-      if (isSelecting)
+      if (isSelecting) {
         return <NetCard {...cardProps} isSelected={selectedIds.has(net.id)} onPress={toggleNet} />;
+      }
       if (!canSelect) return <NetCard {...cardProps} onPress={openNet} />;
       return <LongPressNetCard {...cardProps} onPress={openNet} onLongPress={startSelection} />;
     },
     [todayNumber, isSelecting, canSelect, selectedIds, toggleNet, openNet, startSelection],
   );
 
-  const addActions: HeaderAction[] = isManager
-    ? [
-        {
-          label: 'Add net',
-          icon: 'add-circle-outline',
-          onPress: () => navigation.navigate('NetForm'),
-        },
-        { label: 'Import', icon: 'download-outline', onPress: () => navigation.navigate('Import') },
-      ]
-    : [];
+  const addAction: HeaderAction = {
+    label: 'Add net',
+    icon: 'add-circle-outline',
+    onPress: () => navigation.navigate('NetForm'),
+  };
+  const importAction: HeaderAction = {
+    label: 'Import',
+    icon: 'download-outline',
+    onPress: () => navigation.navigate('Import'),
+  };
   const clearAction = query.isFiltered
     ? { label: 'Clear filters', onPress: () => query.resetQuery() }
     : undefined;
 
   function listHeaderActions(): HeaderAction[] {
-    if (isSelecting)
+    if (isSelecting) {
       return [{ label: 'Cancel selection', icon: 'close', onPress: selection.cancelSelection }];
-    // With no nets at all, the empty view offers these as labelled buttons.
-    if (nets.length === 0) return query.isFiltered ? [...addActions].reverse() : [];
-    return [
-      { label: 'Export', icon: 'share-outline', onPress: () => setIsExporting(true) },
-      ...[...addActions].reverse(),
-    ];
+    }
+    const actions: HeaderAction[] = [];
+    if (nets.length > 0) {
+      actions.push({ label: 'Export', icon: 'share-outline', onPress: () => setIsExporting(true) });
+    }
+    // Before the first net, the empty view offers these two as labelled buttons.
+    if (isManager && query.hasAnyNets) actions.push(importAction, addAction);
+    return actions;
   }
 
   function getSelectAction(): ButtonAction {
@@ -85,6 +88,17 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
   }
 
   const summaryActions = [clearAction, canSelect ? getSelectAction() : undefined];
+  const listHeader = (
+    <>
+      <ListScrollReset resetKey={JSON.stringify([filter, query.searchText])} />
+      {nets.length > 0 && (
+        <NetListSummary
+          countText={formatCount(nets.length, 'net')}
+          actions={summaryActions.filter((action) => action !== undefined)}
+        />
+      )}
+    </>
+  );
   const footer = isSelecting && (
     <Button
       label="Choose action"
@@ -100,36 +114,26 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
       footer={footer}
       isScrollable={false}
     >
-      <View style={styles.search}>
-        <SearchInput
-          label="Search code or name"
-          value={query.searchText}
-          onChangeText={query.setSearchText}
-        />
-      </View>
-      <NetFilterBar filter={filter} hasArchivedChip={isManager} onChange={query.setFilter} />
+      {query.hasAnyNets && (
+        <>
+          <NetSearchInput value={query.searchText} onChange={query.setSearchText} />
+          <NetFilterBar filter={filter} hasArchivedChip={isManager} onChange={query.setFilter} />
+        </>
+      )}
       <CardList
-        // A new filter or search starts at the top of its results.
-        key={JSON.stringify([filter, query.searchText === ''])}
         data={nets}
         keyExtractor={({ id }) => id}
         renderItem={renderNet}
         refreshControl={refreshControl}
-        ListHeaderComponent={
-          nets.length > 0 ? (
-            <NetListSummary
-              countText={formatCount(nets.length, 'net')}
-              actions={summaryActions.filter((action) => action !== undefined)}
-            />
-          ) : null
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={
+          <NetListEmptyView
+            clearAction={clearAction}
+            addActions={isManager ? [addAction, importAction] : []}
+          />
         }
-        ListEmptyComponent={<NetListEmptyView clearAction={clearAction} addActions={addActions} />}
       />
       {isExporting && <NetExportSheet nets={nets} onClose={() => setIsExporting(false)} />}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: theme.space.lg, paddingTop: theme.space.md },
-});
