@@ -32,9 +32,8 @@ export function describeNetCounts(counts: NetCounts | undefined): string {
     .join(' and ');
 }
 
-/** Says what must happen before `action`, such as "delete this site", becomes possible. */
-export function describeRequiredMove(action: string, counts: NetCounts): string {
-  const instruction = `To ${action}, first move its ${describeNetCounts(counts)}.`;
+export function describeRequiredMove(recordType: 'site' | 'location', counts: NetCounts): string {
+  const instruction = `To delete this ${recordType}, first move its ${describeNetCounts(counts)}.`;
   return counts.archivedCount > 0
     ? `${instruction} Restore an archived net to move it.`
     : instruction;

@@ -6,8 +6,9 @@ import { EventRow } from './EventRow';
 import { getDayNumber } from '../../domain/dueDates';
 import type { NetEvent } from '../../generated/zod.gen';
 import { theme } from '../../theme/theme';
+import { getGroupedRowStyle } from '../getGroupedRowStyle';
 import { useTodayNumber } from '../hooks/useNow';
-import { CardList, cardStyles, ThemedText } from '../ui';
+import { CardList, ThemedText } from '../ui';
 
 interface EventListProps {
   /** Oldest first, as `getNetEvents` returns them. */
@@ -60,11 +61,7 @@ export function EventList({
           event={event}
           isNetShown={isNetShown}
           onPress={onEventPress}
-          style={[
-            cardStyles.surface,
-            !isFirstOfDay && styles.joinedToPrevious,
-            !isLastOfDay && styles.joinedToNext,
-          ]}
+          style={getGroupedRowStyle({ isFirst: isFirstOfDay, isLast: isLastOfDay })}
         />
       </View>
     );
@@ -85,6 +82,4 @@ export function EventList({
 
 const styles = StyleSheet.create({
   heading: { paddingTop: theme.space.lg, paddingBottom: theme.space.sm },
-  joinedToPrevious: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedToNext: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

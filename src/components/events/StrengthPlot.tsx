@@ -5,9 +5,9 @@ import { describeMinimumStrength, type StrengthResult } from '../../domain/event
 import { formatDate } from '../../domain/format';
 import { theme } from '../../theme/theme';
 
-const HEIGHT = 184;
+const HEIGHT = 200;
 const PLOT_TOP = 8;
-const PLOT_BOTTOM = HEIGHT - 28;
+const PLOT_BOTTOM = HEIGHT - 32;
 const DATE_BASELINE = HEIGHT - 4;
 /** Keeps the first and last markers clear of the plot's edges. */
 const MARKER_INSET = 12;
@@ -65,9 +65,10 @@ export function StrengthPlot({ results, minimumStrengthKg, width }: StrengthPlot
   const markers = results.map(({ at, strengthKg, isFailure }) => ({
     x: getX(Date.parse(at)),
     y: getY(strengthKg),
-    radius: results.length > MAX_LARGE_MARKER_COUNT ? 2.5 : 5,
+    radius: results.length > MAX_LARGE_MARKER_COUNT ? 3 : 5,
     isFailure,
   }));
+  const latest = results.at(-1);
 
   return (
     <Svg width="100%" height={HEIGHT}>
@@ -89,8 +90,8 @@ export function StrengthPlot({ results, minimumStrengthKg, width }: StrengthPlot
           />
           <Text
             {...LABEL_PROPS}
-            x={plotLeft}
-            y={getY(minimumStrengthKg) + 14}
+            x={plotLeft + MARKER_INSET * 2}
+            y={getY(minimumStrengthKg) + 15}
             fill={theme.color.danger}
           >
             {describeMinimumStrength(minimumStrengthKg)}
@@ -106,6 +107,18 @@ export function StrengthPlot({ results, minimumStrengthKg, width }: StrengthPlot
       {markers.map((marker, index) => (
         <Marker key={index} {...marker} />
       ))}
+      {latest && (
+        <Text
+          {...LABEL_PROPS}
+          x={getX(Date.parse(latest.at)) + MARKER_INSET}
+          y={getY(latest.strengthKg) + (latest.isFailure ? 20 : -10)}
+          textAnchor="end"
+          fontFamily={theme.font.smallBold.fontFamily}
+          fill={latest.isFailure ? theme.color.danger : theme.color.text}
+        >
+          {`${latest.strengthKg} kg`}
+        </Text>
+      )}
       {firstDate === lastDate ? (
         <Text {...LABEL_PROPS} x={(plotLeft + width) / 2} y={DATE_BASELINE} textAnchor="middle">
           {firstDate}

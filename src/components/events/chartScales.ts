@@ -1,6 +1,6 @@
 type Interval = readonly [start: number, end: number];
 
-const MAX_STEP_COUNT = 4;
+const MAX_STEP_COUNT = 5;
 const PADDING_RATIO = 0.2;
 
 /** Maps `domain` onto `range`. A domain with one value maps to the middle of `range`. */

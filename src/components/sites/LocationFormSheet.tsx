@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { LocationKindInput } from './LocationKindInput';
@@ -29,7 +29,7 @@ interface LocationFormSheetProps {
   siteId?: string;
   /** The kind that is preselected for a new location. */
   initialKind?: LocationKind;
-  /** Shown below the fields. */
+  /** Shown below the fields, inside the form's context. */
   children?: ReactNode;
   /** Called before `onClose`. */
   onSaved?: (locationId: string) => void;
@@ -128,7 +128,7 @@ export function LocationFormSheet({
           />
         )}
       />
-      {children}
+      <FormProvider {...form}>{children}</FormProvider>
     </FormSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,8 +13,7 @@ import {
   TASK_LOG_LABELS,
   UNASSIGNED_LABEL,
 } from '../../domain/tasks';
-import type { Net, Task } from '../../generated/zod.gen';
-import { useAppNavigation } from '../../navigation/routes';
+import type { Net, Task, TaskType } from '../../generated/zod.gen';
 import { useAppSelector, useSession } from '../../store/hooks';
 import { selectMembersById, selectNet } from '../../store/selectors';
 import { theme } from '../../theme/theme';
@@ -31,6 +31,12 @@ import {
   type BadgeProps,
 } from '../ui';
 
+// Shared components do not import the navigation module, so the two routes are declared here.
+type TaskCardNavigation = NavigationProp<{
+  TaskDetail: { taskId: string };
+  LogEvent: { netId: string; type: TaskType };
+}>;
+
 const UNASSIGNED_BADGE: BadgeProps = {
   label: UNASSIGNED_LABEL,
   tone: 'warning',
@@ -45,7 +51,7 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
 });
 
 function TaskCardContent({ task, net }: { task: Task; net: Net }) {
-  const navigation = useAppNavigation();
+  const navigation = useNavigation<TaskCardNavigation>();
   const { member } = useSession();
   const todayNumber = useTodayNumber();
   const { locationText } = useNetLocation(net);

@@ -6,7 +6,7 @@ export function explainNotApplied(event: NetEvent): string {
   const cause =
     event.netVersion === undefined
       ? 'Someone else changed the net before this entry was sent, and it was no longer allowed.'
-      : 'The net had already moved or changed status at a later time when this entry was sent.';
+      : 'This entry arrived after a newer move or status change.';
   const advice = event.statusAction === 'deploy' ? ' Check whether the net is in the water.' : '';
-  return `${cause} It is kept in the history, and did not change the net.${advice}`;
+  return `${cause} It is kept in the history, but did not change the net.${advice}`;
 }

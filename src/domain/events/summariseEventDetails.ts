@@ -1,3 +1,4 @@
+import { describeMinimumStrength } from './strengthHistory';
 import type { NetEvent } from '../../generated/zod.gen';
 import { formatCount } from '../format';
 import type { FarmRecords } from '../records/farmRecords';
@@ -16,7 +17,7 @@ export function summariseEventDetails(
   const origin = hasMoved ? locations.get(fromLocationId) : undefined;
   return [
     origin && `From ${origin.name}`,
-    minimumStrengthKg > 0 && `Minimum ${minimumStrengthKg} kg`,
+    minimumStrengthKg > 0 && describeMinimumStrength(minimumStrengthKg),
     holesFound !== undefined && describeHoles(holesFound),
     event.dosage,
     event.repairNote,

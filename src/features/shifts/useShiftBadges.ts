@@ -1,3 +1,4 @@
+import { PENDING_BADGE } from '../../components/pendingBadge';
 import type { BadgeProps } from '../../components/ui';
 import { describeShiftFlag, listShiftFlags, type ShiftFlag } from '../../domain/shiftFlags';
 import type { Shift } from '../../generated/zod.gen';
@@ -9,12 +10,6 @@ const FLAG_STYLES: Record<ShiftFlag, Omit<BadgeProps, 'label'>> = {
   overlong: { tone: 'danger', icon: 'alert-circle-outline' },
   no_location: { tone: 'warning', icon: 'location-outline' },
   corrected: { tone: 'info', icon: 'create-outline' },
-};
-
-const PENDING_BADGE: BadgeProps = {
-  label: 'Pending',
-  tone: 'warning',
-  icon: 'cloud-upload-outline',
 };
 
 export function useShiftBadges(shift: Shift, nowMs: number): BadgeProps[] {

@@ -18,14 +18,12 @@ const listTimes = (events: NetEvent[]) => events.map(({ at }) => Date.parse(at))
 
 // Few distinct times and nets, so that ties and out-of-order arrivals are common.
 const randomEvents = fc.array(
-  fc
-    .record({ netNumber: fc.nat(4), minute: fc.nat(30) })
-    .map(({ netNumber, minute }) =>
-      createTestEvent({
-        netId: `net-${netNumber}`,
-        at: new Date(2026, 5, 1, 10, minute).toISOString(),
-      }),
-    ),
+  fc.record({ netNumber: fc.nat(4), minute: fc.nat(30) }).map(({ netNumber, minute }) =>
+    createTestEvent({
+      netId: `net-${netNumber}`,
+      at: new Date(2026, 5, 1, 10, minute).toISOString(),
+    }),
+  ),
   { maxLength: 60, size: 'max' },
 );
 

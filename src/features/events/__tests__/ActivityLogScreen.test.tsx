@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { renderAppAs } from '../../../../tests/support/renderApp';
@@ -12,6 +14,7 @@ import {
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 
+const VIEWPORT = { width: 390, height: 844 };
 const WASH_ROW = 'N-001, Washed, Wenche Berg · 09:00';
 const SCAN_ROW = 'N-002, Scanned, Dag Eriksen · 14:00';
 const MOVE_ROW = 'N-001, Moved to Store A, Lars Moen · 10:00, Not applied';
@@ -48,6 +51,18 @@ function expectRows(expected: string[]): Promise<void> {
   });
 }
 
+function scrollTo(offset: number) {
+  const [row] = screen.getAllByLabelText(/^N-\d+, /);
+  if (!row) throw new Error('activity log has no row to scroll from');
+  fireEvent.scroll(row, {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: VIEWPORT,
+      layoutMeasurement: VIEWPORT,
+    },
+  });
+}
+
 async function chooseFilter(label: string, optionName: string | RegExp) {
   await pressButton(new RegExp(`^${label}:`));
   await chooseOption(optionName);
@@ -75,6 +90,26 @@ it('shows one heading for each day', async () => {
     .map((heading) => String(heading.props.children));
 
   expect(actual).toEqual(['Saturday 15 March 2025', 'Friday 14 March 2025']);
+});
+
+it('reaches the oldest entry of a log that has several pages', async () => {
+  const { farm, netId } = await openActivityLog();
+  const at = getMarchTimestamp(16, 9);
+  await farm.sendOperations(
+    'diver',
+    Array.from({ length: 220 }, () => ({
+      op: 'event.create',
+      payload: { id: randomUUID(), netId, type: 'scan', at },
+    })),
+  );
+  await screen.findByText('223 entries');
+
+  let offset = 0;
+  await waitFor(() => {
+    offset += VIEWPORT.height;
+    scrollTo(offset);
+    expect(screen.getByLabelText(MOVE_ROW)).toBeOnTheScreen();
+  });
 });
 
 it('filters by person', async () => {

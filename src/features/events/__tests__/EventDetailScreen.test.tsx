@@ -61,7 +61,7 @@ describe('a deployment', () => {
 
     await openEntryAs(farm, 'manager', /Deployed.*Not applied/);
 
-    expect(screen.getByText(/^The net had already moved or changed status/)).toBeOnTheScreen();
+    expect(screen.getByText(/^This entry arrived after a newer move/)).toBeOnTheScreen();
   });
 
   it('is explained when it lost a conflict', async () => {
@@ -137,7 +137,7 @@ describe('voiding', () => {
 
     await voidWash();
 
-    expect(await screen.findByText(/^Voided by Maren Holm on \d+ \w+ \d{4}/)).toBeOnTheScreen();
-    expect(screen.getByText('Wrong net')).toBeOnTheScreen();
+    expect(await screen.findByText('Voided by Maren Holm')).toBeOnTheScreen();
+    expect(screen.getByText(/^\d+ \w+ \d{4}, \d\d:\d\d Reason: Wrong net$/)).toBeOnTheScreen();
   });
 });

@@ -60,7 +60,7 @@ it('spells out a failure before it is saved', async () => {
 it('stores only the corrected result after a failure is not confirmed', async () => {
   const farm = await openNet();
   await submitResult('7');
-  await pressButton('Change the result');
+  await pressButton('Keep editing');
   await typeText('Breaking strength', '70');
 
   await pressButton('Save');

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { DateRangeChip } from '../../../components/DateRangeChip';
 import { EVENT_TYPE_ICONS } from '../../../components/icons';
@@ -31,9 +31,20 @@ export function ActivityFilterBar({ filter, onChange }: ActivityFilterBarProps) 
     label: name,
     description: active ? ROLE_LABELS[role] : 'Deactivated',
   }));
+  // An alert opens the log with this chip selected, and the end of the bar is off screen.
+  const [isNotAppliedChipFirst] = useState(filter.isNotAppliedOnly);
+  const notAppliedChip = (
+    <Chip
+      label="Not applied"
+      accessibilityLabel="Only entries that were not applied"
+      isSelected={filter.isNotAppliedOnly}
+      onPress={() => onChange({ ...filter, isNotAppliedOnly: !filter.isNotAppliedOnly })}
+    />
+  );
 
   return (
     <FilterBar>
+      {isNotAppliedChipFirst && notAppliedChip}
       <FilterChip
         label="Person"
         allLabel="Everyone"
@@ -59,12 +70,7 @@ export function ActivityFilterBar({ filter, onChange }: ActivityFilterBarProps) 
         value={filter.type}
         onChange={(type) => onChange({ ...filter, type })}
       />
-      <Chip
-        label="Not applied"
-        accessibilityLabel="Only entries that were not applied"
-        isSelected={filter.isNotAppliedOnly}
-        onPress={() => onChange({ ...filter, isNotAppliedOnly: !filter.isNotAppliedOnly })}
-      />
+      {!isNotAppliedChipFirst && notAppliedChip}
     </FilterBar>
   );
 }

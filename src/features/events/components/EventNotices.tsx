@@ -16,8 +16,8 @@ export function EventNotices({ event, isPending }: { event: NetEvent; isPending:
         <Banner
           tone="neutral"
           icon="ban-outline"
-          title={`Voided by ${voidAuthor?.name ?? 'a site manager'} on ${formatDateTime(voidedAt)}`}
-          message={voidReason}
+          title={`Voided by ${voidAuthor?.name ?? 'a site manager'}`}
+          message={`${formatDateTime(voidedAt)}\nReason: ${voidReason}`}
         />
       )}
       {event.isHistoryOnly && (

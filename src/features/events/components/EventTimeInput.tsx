@@ -22,14 +22,17 @@ export function EventTimeInput({ form: { control }, net, type }: EventTimeInputP
   const { field, fieldState } = useController({ control, name: 'at' });
   const repairFinished = useWatch({ control, name: 'repairFinished' });
   const at = field.value ?? undefined;
+  const errorMessage = fieldState.error?.message;
+  const needsEarlierDate = isEarlierDateRequired(net, type, at);
 
   function renderNotice() {
-    if (net.statusChangedAt !== undefined && isEarlierDateRequired(net, type, at)) {
+    if (needsEarlierDate) {
+      const since = net.statusChangedAt ? formatDateTime(net.statusChangedAt) : 'it was registered';
       return (
         <Banner
-          tone="warning"
-          title="Needs an earlier time"
-          message={`${net.code} has been in the water since ${formatDateTime(net.statusChangedAt)}.`}
+          tone={errorMessage ? 'danger' : 'warning'}
+          title={errorMessage ?? 'Needs an earlier time'}
+          message={`${net.code} has been in the water since ${since}.`}
         />
       );
     }
@@ -55,7 +58,7 @@ export function EventTimeInput({ form: { control }, net, type }: EventTimeInputP
         timeLabel="Time"
         value={at === undefined ? now : new Date(at)}
         maximumDate={now}
-        errorMessage={fieldState.error?.message}
+        errorMessage={needsEarlierDate ? undefined : errorMessage}
         onChange={(date) => field.onChange(date.toISOString())}
       />
       {renderNotice()}

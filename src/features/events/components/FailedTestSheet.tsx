@@ -19,7 +19,7 @@ export function FailedTestSheet({
     <ConfirmationSheet
       title={`${net.code} fails this test`}
       confirmLabel="Save failed test"
-      cancelLabel="Change the result"
+      cancelLabel="Keep editing"
       isDestructive
       onConfirm={() => onAnswer(true)}
       onClose={() => onAnswer(false)}

@@ -45,9 +45,9 @@ export function LogEventForm({ net, requestedType, unavailableReason }: LogEvent
 
   const types = listLoggableEventTypes(net, role);
   const backdatedOnlyTypes = listBackdatedOnlyTypes(net, role);
-  const initialType = [...types, ...backdatedOnlyTypes].find(
-    (type) => type === requestedType || types.length === 1,
-  );
+  const onlyType = types.length === 1 ? types[0] : undefined;
+  const initialType =
+    [...types, ...backdatedOnlyTypes].find((type) => type === requestedType) ?? onlyType;
   const form = useForm({
     resolver: zodResolver(createLogEventSchema(net, getNow)),
     defaultValues: { ...EMPTY_LOG_EVENT_VALUES, type: initialType ?? null },

@@ -121,6 +121,15 @@ describe('a location with a net', () => {
     expect(screen.queryByRole('button', { name: 'Delete location' })).toBeNull();
   });
 
+  it('asks before the link to its nets discards a typed name', async () => {
+    await openOccupiedLocation();
+    await typeText('Location name', 'North cage');
+
+    await pressButton('Show nets');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('links to its nets', async () => {
     await openOccupiedLocation();
 

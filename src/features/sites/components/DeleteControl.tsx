@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { RemainingNetsBanner } from './RemainingNetsBanner';
 import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
 import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
 import { selectNetCounts } from '../../../components/sites/selectNetCounts';
-import { Banner, Button, ConfirmationSheet } from '../../../components/ui';
+import { Button, ConfirmationSheet } from '../../../components/ui';
 import type { NetFilter } from '../../../domain/netFilter';
 import { describeRequiredMove } from '../../../domain/siteContents';
-import { useAppNavigation } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { enqueueOperation } from '../../../store/outbox/outboxThunks';
 
@@ -31,7 +31,6 @@ export function DeleteControl({
   onDeleted,
 }: DeleteControlProps) {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const confirmSaved = useConfirmSaved();
   const netCounts = useAppSelector((state) => selectNetCounts(state).get(id));
   const [isConfirming, setIsConfirming] = useState(false);
@@ -47,17 +46,8 @@ export function DeleteControl({
       ...(recordType === 'site' ? { siteId: id } : { locationId: id }),
       ...(netCounts.activeCount === 0 && { isArchived: true }),
     };
-    const showNets = () => {
-      onClose();
-      navigation.popTo('Tabs', { screen: 'NetList', params: { filter } });
-    };
-    return (
-      <Banner
-        tone="neutral"
-        message={describeRequiredMove(`delete this ${recordType}`, netCounts)}
-        action={{ label: 'Show nets', onPress: showNets }}
-      />
-    );
+    const message = describeRequiredMove(recordType, netCounts);
+    return <RemainingNetsBanner message={message} filter={filter} onClose={onClose} />;
   }
 
   return (

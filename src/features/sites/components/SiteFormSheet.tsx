@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import { FormInput } from '../../../components/form/FormInput';
@@ -17,7 +17,7 @@ import { selectSites } from '../../../store/selectors';
 interface SiteFormSheetProps {
   /** The site to edit. Without it, the sheet creates one. */
   site?: Site;
-  /** Shown below the fields. */
+  /** Shown below the fields, inside the form's context. */
   children?: ReactNode;
   onSaved?: (siteId: string) => void;
   onClose: () => void;
@@ -73,7 +73,7 @@ export function SiteFormSheet({ site, children, onSaved, onClose }: SiteFormShee
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {children}
+      <FormProvider {...form}>{children}</FormProvider>
     </FormSheet>
   );
 }

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLocations, selectSitesById } from '../../../store/selectors';
 import { DeleteControl } from '../components/DeleteControl';
-import { LocationGroups } from '../components/LocationGroups';
+import { LocationList } from '../components/LocationList';
 import { SiteFormSheet } from '../components/SiteFormSheet';
 
 export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'>) {
@@ -60,20 +60,26 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
         { label: 'Edit site', icon: 'create-outline', onPress: () => setIsEditingSite(true) },
       ]}
       footer={locations.length > 0 && <Button {...addAction} isLarge />}
+      isScrollable={false}
     >
-      <RowGroup>
-        <KeyValueRow label="Licence number" value={site.licenceNumber ?? 'Not set'} />
-        <KeyValueRow label="At this site" value={describeNetCounts(netCounts)} />
-      </RowGroup>
-      {locations.length === 0 && (
-        <EmptyView
-          icon="help-buoy-outline"
-          title="No locations yet"
-          message="Every net is at a location. Add this site's cages, warehouses and washing stations."
-          actions={[addAction]}
-        />
-      )}
-      <LocationGroups locations={locations} onPress={setEditedLocationId} />
+      <LocationList
+        locations={locations}
+        onPress={setEditedLocationId}
+        header={
+          <RowGroup>
+            <KeyValueRow label="Licence number" value={site.licenceNumber ?? 'Not set'} />
+            <KeyValueRow label="At this site" value={describeNetCounts(netCounts)} />
+          </RowGroup>
+        }
+        emptyView={
+          <EmptyView
+            icon="help-buoy-outline"
+            title="No locations yet"
+            message="Every net is at a location. Add this site's cages, warehouses and washing stations."
+            actions={[addAction]}
+          />
+        }
+      />
       {isEditingSite && (
         <SiteFormSheet site={site} onClose={closeSiteForm}>
           <DeleteControl

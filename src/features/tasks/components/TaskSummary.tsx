@@ -1,4 +1,5 @@
 import { useTodayNumber } from '../../../components/hooks/useNow';
+import { PENDING_BADGE } from '../../../components/pendingBadge';
 import { getTaskStatusBadge, getTaskUrgencyBadge } from '../../../components/tasks/taskBadges';
 import { Badge, BadgeRow, Card, ThemedText } from '../../../components/ui';
 import { EVENT_TYPE_LABELS } from '../../../domain/labels';
@@ -27,7 +28,7 @@ export function TaskSummary({ task, net, assignee }: TaskSummaryProps) {
       <BadgeRow>
         <Badge {...getTaskStatusBadge(task)} />
         {urgencyBadge && <Badge {...urgencyBadge} />}
-        {isPending && <Badge label="Pending" tone="warning" icon="cloud-upload-outline" />}
+        {isPending && <Badge {...PENDING_BADGE} />}
       </BadgeRow>
       {task.note !== undefined && <ThemedText>{task.note}</ThemedText>}
       {isOpenTask(task) && assignee && (
