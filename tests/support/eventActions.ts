@@ -17,7 +17,7 @@ export async function startEvent(typeLabel: string): Promise<void> {
 }
 
 /** Waits until the server has an event of `type`, and returns it. */
-export function findStoredEvent(farm: TestFarm, type: EventType): Promise<NetEvent> {
+export async function findStoredEvent(farm: TestFarm, type: EventType): Promise<NetEvent> {
   return waitFor(async () => {
     const { eventsByNetId } = await farm.pullRecords();
     const event = [...eventsByNetId.values()].flat().find((candidate) => candidate.type === type);

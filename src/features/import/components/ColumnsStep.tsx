@@ -4,6 +4,7 @@ import { ColumnRow } from './ColumnRow';
 import { StepHeading, type StepProps } from './StepHeading';
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import { Banner, Button, OptionSheet, RowGroup, type Option } from '../../../components/ui';
+import { formatCount } from '../../../domain/format';
 import { assignField } from '../../../domain/import/listColumns';
 import type { RegisterOptions } from '../../../domain/import/parseNetRegister';
 import {

@@ -29,7 +29,7 @@ export async function pickOption(label: string, optionLabel: string): Promise<vo
 }
 
 /** Waits until the server's N-001 has `version`. */
-export function waitForServerNet(farm: TestFarm, version: number): Promise<Net | undefined> {
+export async function waitForServerNet(farm: TestFarm, version: number): Promise<Net | undefined> {
   return waitFor(async () => {
     const net = findNetByCode(await farm.pullRecords(), 'N-001');
     expect(net?.version).toBe(version);
@@ -38,7 +38,7 @@ export function waitForServerNet(farm: TestFarm, version: number): Promise<Net |
 }
 
 /** Waits until the server has an event, and returns all that it has. */
-export function waitForServerEvents(farm: TestFarm): Promise<NetEvent[]> {
+export async function waitForServerEvents(farm: TestFarm): Promise<NetEvent[]> {
   return waitFor(async () => {
     const events = [...(await farm.pullRecords()).eventsByNetId.values()].flat();
     expect(events).not.toEqual([]);

@@ -22,7 +22,10 @@ async function openSite() {
   return farm;
 }
 
-function expectStoredLocation(farm: TestFarm, expected: Partial<SiteLocation>): Promise<void> {
+async function expectStoredLocation(
+  farm: TestFarm,
+  expected: Partial<SiteLocation>,
+): Promise<void> {
   return waitFor(async () => {
     const { locations } = await farm.pullRecords();
     expect([...locations.values()]).toContainEqual(expect.objectContaining(expected));
