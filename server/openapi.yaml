@@ -889,7 +889,9 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         kind: { $ref: '#/components/schemas/LocationKind' }
     NetCreatePayload:
-      description: When omitted, `status` is clean, the intervals are 365 and 180 days, and the minimum is 0.
+      description: |
+        When omitted, `status` is clean, the intervals are 365 and 180 days, and the minimum is 0.
+        `initialTestAt` and `initialTreatmentAt` are clamped to the operation's `createdAt`, also in an update.
       type: object
       additionalProperties: false
       required: [id, code, locationId]
@@ -915,7 +917,9 @@ components:
         purchaseDate: { $ref: '#/components/schemas/OptionalCalendarDate' }
         note: { $ref: '#/components/schemas/OptionalNote' }
     NetUpdatePayload:
-      description: A new `locationId` records a move, with the operation's `id` and `createdAt`.
+      description: |
+        A new `locationId` records a move, with the operation's `id` and `createdAt`. While the last test
+        is a logged failure, a later `initialTestAt` is refused with `failed_test`.
       type: object
       additionalProperties: false
       required: [id]

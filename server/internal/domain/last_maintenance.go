@@ -14,6 +14,12 @@ func setLastTest(net Net, test Event) Net {
 	return net
 }
 
+// findLastLoggedTest returns the latest test among events, unless the net's initial test is later.
+func findLastLoggedTest(net Net, events []Event) (Event, bool) {
+	test, hasTest := findLatestEvent(events, func(event Event) bool { return event.Type == EventStrengthTest })
+	return test, hasTest && !isEarlier(test.At, net.InitialTestAt)
+}
+
 // recomputeLastMaintenance derives the last test and treatment from the net's initial values and its
 // effective events.
 func recomputeLastMaintenance(net Net, events []Event) Net {
@@ -23,8 +29,7 @@ func recomputeLastMaintenance(net Net, events []Event) Net {
 	if net.InitialTestResultKg != nil {
 		net.TestPassed = new(net.isPassingResult(*net.InitialTestResultKg))
 	}
-	test, hasTest := findLatestEvent(events, func(event Event) bool { return event.Type == EventStrengthTest })
-	if hasTest && !isEarlier(test.At, net.InitialTestAt) {
+	if test, hasTest := findLastLoggedTest(net, events); hasTest {
 		net = setLastTest(net, test)
 	}
 

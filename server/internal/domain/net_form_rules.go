@@ -36,8 +36,8 @@ func (p *NetFields) changesLastMaintenance() bool {
 }
 
 // mergeFields returns net with code and the fields applied.
-func (p *NetFields) mergeFields(farm *Farm, net Net, code string) (Net, error) {
-	if ownerID, isTaken := farm.netIDsByCode[NormalizeKey(code)]; isTaken && ownerID != net.ID {
+func (p *NetFields) mergeFields(c ruleContext, net Net, code string) (Net, error) {
+	if ownerID, isTaken := c.farm.netIDsByCode[NormalizeKey(code)]; isTaken && ownerID != net.ID {
 		return Net{}, FieldErrorf(CodeDuplicateCode, "code", "code=%q belongs to net id=%s", code, ownerID)
 	}
 	net.Code = TrimText(code)
@@ -48,19 +48,39 @@ func (p *NetFields) mergeFields(farm *Farm, net Net, code string) (Net, error) {
 	net.DepthM = p.DepthM.merge(net.DepthM)
 	net.TestIntervalDays = p.TestIntervalDays.merge(net.TestIntervalDays)
 	net.TreatmentIntervalDays = p.TreatmentIntervalDays.merge(net.TreatmentIntervalDays)
-	net.MinimumStrengthKg = getOrDefault(p.MinimumStrengthKg, net.MinimumStrengthKg)
-	net.InitialTestAt = normalizeOptionalTime(p.InitialTestAt.merge(net.InitialTestAt))
-	net.InitialTestResultKg = p.InitialTestResultKg.merge(net.InitialTestResultKg)
-	net.InitialTreatmentAt = normalizeOptionalTime(p.InitialTreatmentAt.merge(net.InitialTreatmentAt))
 	net.Manufacturer = trimOptionalText(p.Manufacturer.merge(net.Manufacturer))
 	net.Supplier = trimOptionalText(p.Supplier.merge(net.Supplier))
 	net.SerialNumber = trimOptionalText(p.SerialNumber.merge(net.SerialNumber))
 	net.PurchaseDate = p.PurchaseDate.merge(net.PurchaseDate)
 	net.Note = trimOptionalText(p.Note.merge(net.Note))
-	if p.changesLastMaintenance() {
-		net = recomputeLastMaintenance(net, farm.listEffectiveEvents(net.ID))
+	if !p.changesLastMaintenance() {
+		return net, nil
 	}
-	return net, nil
+	return p.mergeMaintenanceFields(c, net)
+}
+
+func (p *NetFields) mergeMaintenanceFields(c ruleContext, previous Net) (Net, error) {
+	net := previous
+	net.MinimumStrengthKg = getOrDefault(p.MinimumStrengthKg, net.MinimumStrengthKg)
+	net.InitialTestAt = mergeInitialTime(c, p.InitialTestAt, net.InitialTestAt)
+	net.InitialTestResultKg = p.InitialTestResultKg.merge(net.InitialTestResultKg)
+	net.InitialTreatmentAt = mergeInitialTime(c, p.InitialTreatmentAt, net.InitialTreatmentAt)
+
+	events := c.farm.listEffectiveEvents(net.ID)
+	// An edit leaves no event, so only a later test or a void may clear a logged failure.
+	if test, hasTest := findLastLoggedTest(previous, events); hasTest && test.isFailedTest() && isEarlier(test.At, net.InitialTestAt) {
+		return Net{}, FieldErrorf(CodeFailedTest, "initialTestAt", "initialTestAt must not be later than failed test id=%s", test.ID)
+	}
+	return recomputeLastMaintenance(net, events), nil
+}
+
+// mergeInitialTime clamps a time in the future. The limit is c.createdAt, because c.now would still
+// hide the tests that were logged while the operation waited in the outbox.
+func mergeInitialTime(c ruleContext, change Nullable[time.Time], current *time.Time) *time.Time {
+	if change.Value == nil {
+		return change.merge(current)
+	}
+	return new(clampToNow(*change.Value, c.createdAt))
 }
 
 type NetCreate struct {
@@ -100,7 +120,7 @@ func (p *NetCreate) apply(c ruleContext) (Records, error) {
 		Version:               1,
 		UpdatedAt:             c.now,
 	}
-	net, err := p.mergeFields(c.farm, defaults, p.Code)
+	net, err := p.mergeFields(c, defaults, p.Code)
 	if err != nil {
 		return Records{}, err
 	}
@@ -131,7 +151,7 @@ func (p *NetUpdate) apply(c ruleContext) (Records, error) {
 	if err != nil {
 		return Records{}, err
 	}
-	net, err = p.mergeFields(c.farm, net, getOrDefault(p.Code, net.Code))
+	net, err = p.mergeFields(c, net, getOrDefault(p.Code, net.Code))
 	if err != nil {
 		return Records{}, err
 	}

@@ -8,6 +8,10 @@ import (
 
 var netReference = NetReference{ID: netID}
 
+func newNetUpdate(fields NetFields) *NetUpdate {
+	return &NetUpdate{NetReference: netReference, NetFields: fields}
+}
+
 func TestANewNetGetsTheDefaults(t *testing.T) {
 	farm := createTestFarm(StatusClean)
 
@@ -33,9 +37,9 @@ func TestAnUpdateOfOptionalText(t *testing.T) {
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			farm := createTestFarm(StatusClean)
-			applyAll(t, farm, &NetUpdate{NetReference: netReference, NetFields: NetFields{Name: newNullable("Smolt net")}})
+			applyAll(t, farm, newNetUpdate(NetFields{Name: newNullable("Smolt net")}))
 
-			applyAll(t, farm, &NetUpdate{NetReference: netReference, NetFields: NetFields{Name: testCase.change}})
+			applyAll(t, farm, newNetUpdate(NetFields{Name: testCase.change}))
 
 			expect.Equal(t, testCase.expected, farm.nets[netID].Name)
 		})
@@ -45,7 +49,7 @@ func TestAnUpdateOfOptionalText(t *testing.T) {
 func TestAnInitialResultBelowTheMinimumBlocksDeploy(t *testing.T) {
 	farm := createTestFarm(StatusClean)
 
-	applyAll(t, farm, &NetUpdate{NetReference: netReference, NetFields: NetFields{InitialTestResultKg: newNullable(45.5)}})
+	applyAll(t, farm, newNetUpdate(NetFields{InitialTestResultKg: newNullable(45.5)}))
 
 	expect.Equal(t, CodeFailedTest, sendAs(farm, RoleDiver, newStatusChange(ActionDeploy, now)))
 }

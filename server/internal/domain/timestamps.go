@@ -18,13 +18,6 @@ func normalizeTime(instant time.Time) time.Time {
 	return instant.UTC().Truncate(time.Millisecond)
 }
 
-func normalizeOptionalTime(instant *time.Time) *time.Time {
-	if instant == nil {
-		return nil
-	}
-	return new(normalizeTime(*instant))
-}
-
 // clampToNow corrects a time from a phone whose clock runs ahead.
 func clampToNow(instant, now time.Time) time.Time {
 	if instant.After(now) {

@@ -8,9 +8,15 @@ export function isPassingResult(resultKg: number, minimumStrengthKg: number): bo
   return resultKg >= minimumStrengthKg;
 }
 
-function getLastTestFields(net: Net, events: readonly NetEvent[]) {
+/** The latest test among `events`, unless the net's initial test is later. */
+export function findLastLoggedTest(net: Net, events: readonly NetEvent[]): NetEvent | undefined {
   const test = findLatestEvent(events, ({ type }) => type === 'strength_test');
-  if (test && !isEarlier(test.at, net.initialTestAt)) {
+  return test && !isEarlier(test.at, net.initialTestAt) ? test : undefined;
+}
+
+function getLastTestFields(net: Net, events: readonly NetEvent[]) {
+  const test = findLastLoggedTest(net, events);
+  if (test) {
     return { lastTestAt: test.at, testResultKg: test.breakingStrengthKg, testPassed: test.passed };
   }
   const resultKg = net.initialTestResultKg ?? null;

@@ -5,17 +5,11 @@ import type {
   NetLinkTagPayload,
   NetUpdatePayload,
 } from '../../generated/zod.gen';
-import type { FarmRecords, RecordChanges } from '../records/farmRecords';
-import {
-  findNetByCode,
-  findNetByTagUid,
-  getNetEvents,
-  isOpenTask,
-  listNetTasks,
-} from '../records/queries';
+import type { RecordChanges } from '../records/farmRecords';
+import { findNetByTagUid, isOpenTask, listNetTasks } from '../records/queries';
 import { isRandomTagUid } from '../tagUids';
 import { recordEvent } from './eventRules';
-import { recomputeLastMaintenance } from './lastMaintenance';
+import { applyFormFields } from './netFormFields';
 import {
   requireLocation,
   requireLocationKind,
@@ -35,34 +29,6 @@ export const NET_DEFAULTS = {
   minimumStrengthKg: 0,
 } as const;
 
-const LAST_MAINTENANCE_INPUTS = [
-  'initialTestAt',
-  'initialTestResultKg',
-  'initialTreatmentAt',
-  'minimumStrengthKg',
-] as const;
-
-/** Applies the Net form's fields other than the location. */
-function applyFormFields(
-  records: FarmRecords,
-  net: Net,
-  fields: Omit<NetUpdatePayload, 'locationId'>,
-): Net {
-  const codeOwner = fields.code === undefined ? undefined : findNetByCode(records, fields.code);
-  if (codeOwner && codeOwner.id !== net.id) throw new RuleError('duplicate_code', 'code');
-
-  // A null interval is stored as null ("Not required"), whereas updateFields would remove it.
-  const {
-    testIntervalDays = net.testIntervalDays,
-    treatmentIntervalDays = net.treatmentIntervalDays,
-    ...otherFields
-  } = fields;
-  const updatedNet = { ...updateFields(net, otherFields), testIntervalDays, treatmentIntervalDays };
-  return LAST_MAINTENANCE_INPUTS.some((name) => fields[name] !== undefined)
-    ? recomputeLastMaintenance(updatedNet, getNetEvents(records, net.id))
-    : updatedNet;
-}
-
 export function createNet(context: RuleContext, payload: NetCreatePayload): RecordChanges {
   const { records } = context;
   const { locationId, status = NET_DEFAULTS.status, ...fields } = payload;
@@ -81,13 +47,13 @@ export function createNet(context: RuleContext, payload: NetCreatePayload): Reco
     version: 1,
     updatedAt: context.now,
   };
-  return { nets: [applyFormFields(records, net, fields)] };
+  return { nets: [applyFormFields(context, net, fields)] };
 }
 
 export function updateNet(context: RuleContext, payload: NetUpdatePayload): RecordChanges {
   const { records } = context;
   const { locationId, ...fields } = payload;
-  const net = applyFormFields(records, requireUnarchivedNet(records, payload.id, 'id'), fields);
+  const net = applyFormFields(context, requireUnarchivedNet(records, payload.id, 'id'), fields);
   if (locationId === undefined || locationId === net.locationId) {
     return { nets: [incrementVersion(net, context.now)] };
   }

@@ -4,6 +4,7 @@ import { toTimestamp } from '../../../src/domain/timestamps';
 const MINUTE_MS = 60_000;
 // A run crosses the start of summer time in the organisation's time zone.
 const START_MS = Date.parse('2024-03-25T08:00:00Z');
+export const FUTURE_TIMESTAMP = '2099-01-01T00:00:00Z';
 
 // Trimming, case folding and length are where JavaScript and Go most easily differ.
 const NAMES = [
@@ -36,7 +37,7 @@ export class RandomValues extends SeededRandom {
   /** Mostly the clock's time, sometimes backdated, and rarely in the future. */
   getTimestamp(): string {
     if (this.getBoolean(75)) return toTimestamp(this.clockMs);
-    return this.getBoolean(97) ? this.getPastTimestamp() : '2099-01-01T00:00:00Z';
+    return this.getBoolean(97) ? this.getPastTimestamp() : FUTURE_TIMESTAMP;
   }
 
   getCalendarDate(): string {

@@ -1,5 +1,5 @@
 import { createEventPayload, pickEventId, pickLocationId } from './eventPayloads';
-import type { RandomValues } from './RandomValues';
+import { FUTURE_TIMESTAMP, type RandomValues } from './RandomValues';
 import type { FarmRecords } from '../../../src/domain/records/farmRecords';
 import {
   zLocationKind,
@@ -43,6 +43,8 @@ function pickMemberId({ values }: PayloadContext): string {
 
 function createNetFields(values: RandomValues) {
   const pickOrClear = <Value>(value: Value) => (values.getBoolean(75) ? value : null);
+  const pickInitialTime = () =>
+    values.getBoolean(80) ? values.getPastTimestamp() : FUTURE_TIMESTAMP;
   return {
     name: values.getOptionalText(),
     material: values.getOptionalText(),
@@ -52,9 +54,9 @@ function createNetFields(values: RandomValues) {
     testIntervalDays: pickOrClear(values.getInteger(1, 3650)),
     treatmentIntervalDays: pickOrClear(values.getInteger(1, 3650)),
     minimumStrengthKg: values.getStrengthKg(),
-    initialTestAt: pickOrClear(values.getPastTimestamp()),
+    initialTestAt: pickOrClear(pickInitialTime()),
     initialTestResultKg: pickOrClear(values.getStrengthKg()),
-    initialTreatmentAt: pickOrClear(values.getPastTimestamp()),
+    initialTreatmentAt: pickOrClear(pickInitialTime()),
     manufacturer: values.getOptionalText(),
     supplier: values.getOptionalText(),
     serialNumber: values.getOptionalText(),

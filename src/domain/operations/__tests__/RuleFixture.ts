@@ -39,8 +39,8 @@ export class RuleFixture {
   }
 
   /** Returns the operation's id, or throws the RuleError that refuses it. */
-  applyInput(input: OperationInput, role: Role = 'manager'): string {
-    const operation = { ...input, id: randomUUID(), createdAt: NOW };
+  applyInput(input: OperationInput, role: Role = 'manager', createdAt = NOW): string {
+    const operation = { ...input, id: randomUUID(), createdAt };
     const result = applyOperation(this.records, operation, { memberId: TEST_IDS[role], now: NOW });
     if (!result.isAccepted) throw result.error;
     this.records = mergeRecords(this.records, result.changes);
