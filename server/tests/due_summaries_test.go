@@ -20,17 +20,37 @@ func waitForDueSummaryRun(t *testing.T, server *apitest.Server) {
 	expect.WaitUntil(t, "the job has run", func() bool { return len(farm.Manager.PullRecords(t).Alerts) > 0 })
 }
 
-// startFarmBeforeMidnight stops the clock at 23:55 in the farm's time zone, which is UTC+1.
-func startFarmBeforeMidnight(t *testing.T) apitest.Farm {
+// These times are in the farm's time zone, which is UTC+1.
+var (
+	midnight       = time.Date(2027, time.January, 15, 23, 0, 0, 0, time.UTC)
+	beforeMidnight = midnight.Add(-5 * time.Minute)
+	morning        = midnight.Add(7 * time.Hour)
+)
+
+func startFarmAt(t *testing.T, now time.Time) apitest.Farm {
 	t.Helper()
 	environment := apitest.NewEnvironment(t)
-	environment.Clock.Set(time.Date(2027, time.January, 15, 22, 55, 0, 0, time.UTC))
+	environment.Clock.Set(now)
 	return environment.StartInstance(t, apitest.WithFrequentJobs).CreateFarm(t)
+}
+
+func addTestedNet(t *testing.T, farm apitest.Farm, daysSinceTest int) {
+	t.Helper()
+	farm.AddNet(t, object{"initialTestAt": farm.Server.Clock.Now().AddDate(0, 0, -daysSinceTest), "treatmentIntervalDays": nil})
+}
+
+// pullSummariesAt runs the job at now. It signs the manager in again, because the token expires.
+func pullSummariesAt(t *testing.T, farm apitest.Farm, now time.Time) []string {
+	t.Helper()
+	server, email := farm.Server, farm.Manager.Email
+	server.Clock.Set(now)
+	waitForDueSummaryRun(t, server)
+	return pullAlertTexts(t, server.NewSession(t, email, server.Login(t, email, apitest.Password)), domain.AlertDueSummary)
 }
 
 func TestManyDueNetsMakeOneSummaryForEachManagerAndWorkshopMember(t *testing.T) {
 	t.Parallel()
-	farm := startFarmBeforeMidnight(t)
+	farm := startFarmAt(t, beforeMidnight)
 	farm.AddNet(t, object{"initialTestAt": "2025-01-01T12:00:00Z"})
 	farm.Manager.PushBatch(t, generateItems(300, func(index int) object {
 		return apitest.NewOperation("net.create", object{"id": apitest.NewID(), "code": strconv.Itoa(index), "locationId": farm.CageID})
@@ -49,34 +69,43 @@ func TestManyDueNetsMakeOneSummaryForEachManagerAndWorkshopMember(t *testing.T) 
 	expect.Equal(t, nil, pullAlertTexts(t, diver, domain.AlertDueSummary))
 }
 
-func TestTheSummaryIsSentOnceANetBecomesDue(t *testing.T) {
+func TestAddingADueNetSendsTheDaysOnlySummaryAtOnce(t *testing.T) {
 	t.Parallel()
-	farm := startFarmBeforeMidnight(t)
-	manager := farm.Manager.EnableAlerts(t)
+	farm := startFarmAt(t, midnight)
+	farm.Manager.EnableAlerts(t)
 	waitForDueSummaryRun(t, farm.Server)
 
-	farm.AddNet(t, object{"initialTestAt": farm.Server.Clock.Now().Add(-360 * day), "treatmentIntervalDays": nil})
-	waitForDueSummaryRun(t, farm.Server)
+	addTestedNet(t, farm, 360)
 
-	expect.Equal(t, []string{"1 net is due soon."}, pullAlertTexts(t, manager, domain.AlertDueSummary))
+	expected := []string{"1 net is due soon."}
+	expect.Equal(t, expected, pullSummariesAt(t, farm, midnight))
+	expect.Equal(t, expected, pullSummariesAt(t, farm, morning))
 }
 
-func TestTheSummaryRepeatsAfterTheOrganisationsMidnight(t *testing.T) {
+func TestTheNextDaysSummaryWaitsUntil0700(t *testing.T) {
 	t.Parallel()
-	farm := startFarmBeforeMidnight(t)
-	farm.AddNet(t, nil)
-	manager := farm.Manager.EnableAlerts(t)
+	farm := startFarmAt(t, beforeMidnight)
+	addTestedNet(t, farm, 365)
+	farm.Manager.EnableAlerts(t)
 	waitForDueSummaryRun(t, farm.Server)
 
-	farm.Server.Clock.Advance(5 * time.Minute)
-	waitForDueSummaryRun(t, farm.Server)
+	expect.Equal(t, []string{"1 net is due soon."}, pullSummariesAt(t, farm, morning.Add(-time.Minute)))
+	expect.Equal(t, []string{"1 net is due soon.", "1 net is overdue."}, pullSummariesAt(t, farm, morning))
+}
 
-	expect.Equal(t, 2, len(pullAlertTexts(t, manager, domain.AlertDueSummary)))
+func TestANetThatBecomesDueAtMidnightWaitsUntil0700(t *testing.T) {
+	t.Parallel()
+	farm := startFarmAt(t, beforeMidnight)
+	addTestedNet(t, farm, 357)
+	farm.Manager.EnableAlerts(t)
+
+	expect.Equal(t, nil, pullSummariesAt(t, farm, morning.Add(-time.Minute)))
+	expect.Equal(t, []string{"1 net is due soon."}, pullSummariesAt(t, farm, morning))
 }
 
 func TestTheSummaryIsNotRepeatedAfterARestart(t *testing.T) {
 	t.Parallel()
-	farm := startFarmBeforeMidnight(t)
+	farm := startFarmAt(t, beforeMidnight)
 	farm.AddNet(t, nil)
 	manager := farm.Manager.EnableAlerts(t)
 	waitForDueSummaryRun(t, farm.Server)
