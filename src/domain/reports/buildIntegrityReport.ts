@@ -40,6 +40,7 @@ function buildReportNet(
   if (net.siteId !== site.id) condition.flags.unshift({ label: 'Left the site', tone: 'neutral' });
   return {
     ...condition,
+    id: net.id,
     originFacts: listOriginFacts(net).filter(({ value }) => value !== NOT_RECORDED),
     repairCount: countRepairs(rangeEvents),
   };
@@ -55,18 +56,17 @@ export function buildIntegrityReport(
   const isInRange = (timeMs: number) => timeMs >= bounds.startMs && timeMs < bounds.endMs;
 
   const nets: ReportNet[] = [];
-  const workEntries: ReportEntry[] = [];
-  const voidedEntries: ReportEntry[] = [];
+  const entries: ReportEntry[] = [];
   for (const net of listCoveredNets(records, site.id, range)) {
     const events = getNetEvents(records, net.id).filter(({ at }) => isInRange(Date.parse(at)));
     nets.push(buildReportNet(context, net, site, events));
-    for (const entry of listNetEntries(context, net, events.filter(isListedEvent))) {
-      if (entry.voidText !== undefined) voidedEntries.push(entry);
-      // The net's initial test and treatment can be outside the range.
-      else if (isInRange(entry.timeMs)) workEntries.push(entry);
-    }
+    // These include the net's initial test and treatment, which can be outside the range.
+    const netEntries = listNetEntries(context, net, events.filter(isListedEvent));
+    entries.push(...netEntries.filter(({ timeMs }) => isInRange(timeMs)));
   }
 
+  const workEntries = entries.filter(({ voidText }) => voidText === undefined);
+  const voidedEntries = entries.filter(({ voidText }) => voidText !== undefined);
   const exceptions = listExceptions(context, nets, bounds);
   return {
     siteName: site.name,

@@ -5,12 +5,12 @@ import {
   renderSecondaryText,
   renderSection,
 } from './html/documentParts';
-import { ENTRY_COLUMNS } from './html/entryColumns';
+import { ENTRY_TABLE } from './html/entryTable';
 import { markup, type Content, type Markup } from './html/markup';
-import { renderTables, type Column } from './html/renderTables';
+import { renderTables, type TableLayout } from './html/renderTables';
 import type { ReportTheme } from './html/stylesheet';
 import { listMetadataFacts, type ReportMetadata } from './reportMetadata';
-import { EXCEPTION_FLAGS, INTEGRITY_SECTIONS, NOT_RECORDED } from './reportText';
+import { EXCEPTION_FLAGS, INTEGRITY_SECTIONS } from './reportText';
 import type {
   CountGroup,
   IntegrityReport,
@@ -19,6 +19,7 @@ import type {
   ReportException,
   ReportNet,
 } from './types';
+import { hasFailedTest } from '../dueDates';
 import { STATUS_LABELS } from '../labels';
 
 function renderCountGroup({ title, counts }: CountGroup): Markup {
@@ -36,44 +37,55 @@ function renderStatus({ net, locationText }: NetCondition): Content {
   return [STATUS_LABELS[net.status], renderSecondaryText(locationText)];
 }
 
-function renderOrigin({ originFacts }: ReportNet): Content {
-  if (originFacts.length === 0) return NOT_RECORDED;
-  const lines = originFacts.map(({ label, value }) => markup`<p>${label}: ${value}</p>`);
-  return markup`<div class="secondary">${lines}</div>`;
+function renderLastTest({ net, lastTestText, testResultText }: NetCondition): Markup {
+  const className = hasFailedTest(net) ? 'secondary failed' : 'secondary';
+  return markup`${lastTestText}<p class="${className}">${testResultText}</p>`;
 }
 
-const EXCEPTION_COLUMNS: readonly Column<ReportException>[] = [
-  {
-    heading: 'Exception',
-    widthPercent: 19,
-    renderCell: ({ kind }) => renderFlag(EXCEPTION_FLAGS[kind]),
-  },
-  { heading: 'Net', widthPercent: 18, renderCell: ({ condition }) => renderIdentity(condition) },
-  { heading: 'Status', widthPercent: 22, renderCell: ({ condition }) => renderStatus(condition) },
-  { heading: 'Details', renderCell: ({ details }) => details },
-];
+function renderFlagsAndOrigin({ flags, originFacts }: ReportNet): Markup {
+  const originText = originFacts.map(({ label, value }) => `${label}: ${value}`).join(' · ');
+  return markup`${flags.map(renderFlag)}${renderSecondaryText(originText || 'Origin not recorded')}`;
+}
 
-const NET_COLUMNS: readonly Column<ReportNet>[] = [
-  { heading: 'Net', widthPercent: 13, renderCell: renderIdentity },
-  {
-    heading: 'Status and flags',
-    widthPercent: 23,
-    renderCell: (row) => [renderStatus(row), row.flags.map(renderFlag)],
-  },
-  {
-    heading: 'Last test',
-    widthPercent: 20,
-    renderCell: (row) => markup`${row.lastTestText}<p>${row.testResultText}</p>`,
-  },
-  { heading: 'Last treatment', widthPercent: 13, renderCell: (row) => row.lastTreatmentText },
-  { heading: 'Repairs in period', widthPercent: 8, renderCell: ({ repairCount }) => repairCount },
-  { heading: 'Origin', renderCell: renderOrigin },
-];
+const EXCEPTION_TABLE: TableLayout<ReportException> = {
+  columns: [
+    {
+      heading: 'Exception',
+      widthPercent: 19,
+      renderCell: ({ kind }) => renderFlag(EXCEPTION_FLAGS[kind]),
+    },
+    {
+      heading: 'Net',
+      widthPercent: 15,
+      renderCell: ({ condition }) => markup`<b>${condition.net.code}</b>`,
+    },
+    { heading: 'Status', widthPercent: 22, renderCell: ({ condition }) => renderStatus(condition) },
+    { heading: 'Details', renderCell: ({ details }) => details },
+  ],
+};
 
-const NET_ENTRY_COLUMNS: readonly Column<ReportEntry>[] = [
-  { heading: 'Net', widthPercent: 11, renderCell: ({ netCode }) => markup`<b>${netCode}</b>` },
-  ...ENTRY_COLUMNS,
-];
+const NET_TABLE: TableLayout<ReportNet> = {
+  columns: [
+    { heading: 'Net', renderCell: renderIdentity },
+    { heading: 'Status', widthPercent: 21, renderCell: renderStatus },
+    { heading: 'Last test', widthPercent: 28, renderCell: renderLastTest },
+    {
+      heading: 'Last treatment',
+      widthPercent: 18,
+      renderCell: (row) => [row.lastTreatmentText, renderSecondaryText(row.lastChemical)],
+    },
+    { heading: 'Repairs', widthPercent: 8, renderCell: ({ repairCount }) => repairCount },
+  ],
+  renderNote: renderFlagsAndOrigin,
+};
+
+const NET_ENTRY_TABLE: TableLayout<ReportEntry> = {
+  ...ENTRY_TABLE,
+  columns: [
+    { heading: 'Net', widthPercent: 11, renderCell: ({ netCode }) => markup`<b>${netCode}</b>` },
+    ...ENTRY_TABLE.columns,
+  ],
+};
 
 export function formatIntegrityReportHtml(
   report: IntegrityReport,
@@ -84,10 +96,10 @@ export function formatIntegrityReportHtml(
   const body = [
     renderFacts([...report.facts, ...listMetadataFacts(metadata)]),
     renderSection(summary, report.summary.map(renderCountGroup)),
-    renderSection(exceptions, renderTables(EXCEPTION_COLUMNS, report.exceptions)),
-    renderSection(nets, renderTables(NET_COLUMNS, report.nets)),
-    renderSection(work, renderTables(NET_ENTRY_COLUMNS, report.workEntries)),
-    renderSection(voided, renderTables(NET_ENTRY_COLUMNS, report.voidedEntries)),
+    renderSection(exceptions, renderTables(EXCEPTION_TABLE, report.exceptions)),
+    renderSection(nets, renderTables(NET_TABLE, report.nets)),
+    renderSection(work, renderTables(NET_ENTRY_TABLE, report.workEntries)),
+    renderSection(voided, renderTables(NET_ENTRY_TABLE, report.voidedEntries)),
   ];
   const { organisationName } = metadata;
   return formatDocument(

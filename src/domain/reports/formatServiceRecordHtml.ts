@@ -1,5 +1,5 @@
 import { formatDocument, renderFacts, renderFlag, renderSection } from './html/documentParts';
-import { ENTRY_COLUMNS } from './html/entryColumns';
+import { ENTRY_TABLE } from './html/entryTable';
 import { markup } from './html/markup';
 import { renderTables } from './html/renderTables';
 import type { ReportTheme } from './html/stylesheet';
@@ -27,7 +27,7 @@ export function formatServiceRecordHtml(
     renderSection({ title: 'Origin' }, [renderFacts(record.originFacts)]),
     renderSection({ title: 'Current condition' }, [condition]),
     note !== undefined && renderSection({ title: 'Note' }, [markup`<p>${note}</p>`]),
-    renderSection(HISTORY_SECTION, renderTables(ENTRY_COLUMNS, record.entries)),
+    renderSection(HISTORY_SECTION, renderTables(ENTRY_TABLE, record.entries)),
   ];
   const { organisationName } = metadata;
   const subject = [code, name].filter(Boolean).join(' · ');

@@ -57,14 +57,14 @@ export function buildNetCondition(context: ReportContext, net: Net): NetConditio
     if (lastAt !== undefined) return formatter.formatDate(new Date(lastAt));
     return intervalDays === null ? 'Not required' : NOT_RECORDED;
   };
-  const treatmentDate = describeLastDate(net.lastTreatmentAt, net.treatmentIntervalDays);
   const locationName = records.locations.get(net.locationId)?.name;
   return {
     net,
     locationText: [locationName, records.sites.get(net.siteId)?.name].join(' · '),
     lastTestText: describeLastDate(net.lastTestAt, net.testIntervalDays),
     testResultText: describeLastResult(net, events),
-    lastTreatmentText: [treatmentDate, findLastChemical(net, events)].filter(Boolean).join(' · '),
+    lastTreatmentText: describeLastDate(net.lastTreatmentAt, net.treatmentIntervalDays),
+    lastChemical: findLastChemical(net, events),
     flags: listNetFlags(net, todayNumber),
   };
 }

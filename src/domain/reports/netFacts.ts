@@ -43,7 +43,9 @@ export function listConditionFacts(condition: NetCondition): ReportFact[] {
   return listFacts({
     Status: STATUS_LABELS[net.status],
     Location: condition.locationText,
-    'Last treatment': condition.lastTreatmentText,
+    'Last treatment': [condition.lastTreatmentText, condition.lastChemical]
+      .filter(Boolean)
+      .join(', '),
     'Treatment interval': describeInterval(net.treatmentIntervalDays),
     'Last test': condition.lastTestText,
     Result: condition.testResultText,

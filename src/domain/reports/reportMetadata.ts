@@ -14,8 +14,8 @@ export interface ReportMetadata {
   notSentCount: number;
 }
 
-function describeChanges(changeCount: number, treatment: string): string {
-  return changeCount === 0 ? 'None' : `${formatCount(changeCount, 'change')}, ${treatment}`;
+function describeChanges(changeCount: number, inclusionText: string): string {
+  return changeCount === 0 ? 'None' : `${formatCount(changeCount, 'change')}, ${inclusionText}`;
 }
 
 export function listMetadataFacts(metadata: ReportMetadata): ReportFact[] {

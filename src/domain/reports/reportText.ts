@@ -23,15 +23,16 @@ export const INTEGRITY_SECTIONS = {
   summary: {
     title: 'Summary',
     description:
-      'Covers the nets now at this site, and those that were there at any time in the period. Statuses and flags are those at the time the report was made.',
+      'Covers the nets now at this site, and those that were there at any time in the period. Statuses and flags are as at the report’s date.',
   },
   exceptions: {
     title: 'Exceptions',
-    emptyMessage: 'No net is failed, overdue, untested or deployed by override.',
+    emptyMessage: 'The records show no exceptions.',
   },
   nets: {
     title: 'Nets',
-    description: 'Each result stands beside the minimum that applied to that test.',
+    description:
+      'The minimum is the one that applied to that test. Repairs are those in the period.',
     emptyMessage: 'No nets were at this site.',
   },
   work: {

@@ -38,10 +38,12 @@ export interface NetCondition {
   /** The last result beside its minimum. Absent when the net was never tested. */
   testResultText?: string;
   lastTreatmentText: string;
+  lastChemical?: string;
   flags: ReportFlag[];
 }
 
 export interface ReportNet extends NetCondition {
+  id: string;
   originFacts: ReportFact[];
   repairCount: number;
 }

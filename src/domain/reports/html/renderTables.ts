@@ -1,13 +1,21 @@
 import { markup, type Content, type Markup } from './markup';
 
-export interface Column<Row> {
+interface Column<Row> {
   heading: string;
   /** Columns without a width share what is left. */
   widthPercent?: number;
   renderCell: (row: Row) => Content;
 }
 
-// The length of a table's HTML stands in for its height. This is about a quarter of a page.
+export interface TableLayout<Row> {
+  columns: readonly Column<Row>[];
+  /** Printed under the row at full width, for text that would make a cell taller than a page. */
+  renderNote?: (row: Row) => Markup | undefined;
+}
+
+// A table moves to the next page as a whole, so these limits bound the gap that it leaves. The
+// length of its HTML stands in for the height of its text.
+const MAX_TABLE_ROW_COUNT = 8;
 const MAX_TABLE_LENGTH = 2000;
 
 function groupRows(rows: readonly Markup[]): Markup[][] {
@@ -16,9 +24,9 @@ function groupRows(rows: readonly Markup[]): Markup[][] {
   for (const row of rows) {
     const rowLength = row.toString().length;
     const group = groups.at(-1);
-    if (group && groupLength + rowLength <= MAX_TABLE_LENGTH) {
+    groupLength += rowLength;
+    if (group && group.length < MAX_TABLE_ROW_COUNT && groupLength <= MAX_TABLE_LENGTH) {
       group.push(row);
-      groupLength += rowLength;
     } else {
       groups.push([row]);
       groupLength = rowLength;
@@ -27,15 +35,23 @@ function groupRows(rows: readonly Markup[]): Markup[][] {
   return groups;
 }
 
+function renderRow<Row>({ columns, renderNote }: TableLayout<Row>, row: Row): Markup {
+  const cells = columns.map(({ renderCell }) => markup`<td>${renderCell(row)}</td>`);
+  const note = renderNote?.(row);
+  const noteRow =
+    note && markup`<tr class="note"><td colspan="${columns.length}">${note}</td></tr>`;
+  return markup`<tr>${cells}</tr>${noteRow}`;
+}
+
+function renderHeading<Row>({ heading, widthPercent }: Column<Row>): Markup {
+  const width = widthPercent === undefined ? 'auto' : `${widthPercent}%`;
+  return markup`<th style="width: ${width}">${heading}</th>`;
+}
+
 /** Several short tables, each with the headings, because WebKit may not repeat `<thead>`. */
-export function renderTables<Row>(columns: readonly Column<Row>[], rows: readonly Row[]): Markup[] {
-  const headings = markup`${columns.map(({ heading, widthPercent }) => {
-    const width = widthPercent === undefined ? 'auto' : `${widthPercent}%`;
-    return markup`<th style="width: ${width}">${heading}</th>`;
-  })}`;
-  const renderRow = (row: Row) =>
-    markup`<tr>${columns.map(({ renderCell }) => markup`<td>${renderCell(row)}</td>`)}</tr>`;
-  return groupRows(rows.map(renderRow)).map(
-    (group) => markup`<table><thead><tr>${headings}</tr></thead><tbody>${group}</tbody></table>`,
+export function renderTables<Row>(layout: TableLayout<Row>, rows: readonly Row[]): Markup[] {
+  const head = markup`<thead><tr>${layout.columns.map(renderHeading)}</tr></thead>`;
+  return groupRows(rows.map((row) => renderRow(layout, row))).map(
+    (group) => markup`<table>${head}<tbody>${group}</tbody></table>`,
   );
 }

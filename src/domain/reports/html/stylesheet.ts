@@ -47,11 +47,13 @@ dd { font-weight: 600; }
 .counts { display: flex; gap: 4pt; }
 .count { flex: 1; padding: 4pt 6pt; border: 0.5pt solid ${color.track}; border-radius: 4pt; font-size: 8pt; background: ${color.background}; }
 .count b { display: block; font-size: 14pt; }
-table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; }
+table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; border-bottom: 0.5pt solid ${color.track}; }
 p + table { margin-top: 4pt; }
-th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; }
+th, td { padding: 2.5pt 4pt; text-align: left; vertical-align: top; }
 th { font-size: 7.5pt; color: ${color.textSecondary}; background: ${tone.neutral.background}; }
-td { border-bottom: 0.5pt solid ${color.track}; }
+td { border-top: 0.5pt solid ${color.track}; }
+.note td { padding-top: 0; border-top: 0; font-size: 8pt; line-height: 1.25; }
+s { text-decoration-thickness: 0.5pt; }
 .flag { display: inline-block; margin: 0 2pt 1pt 0; padding: 0 3pt; border: 0.5pt solid; border-radius: 3pt; font-size: 7.5pt; font-weight: 600; }
 ${toneRules}
 </style>`;

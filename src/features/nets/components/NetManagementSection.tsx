@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { NetOperationSheet, type NetOperationName } from './NetOperationSheet';
+import { ServiceRecordSheet } from '../../../components/reports/ServiceRecordSheet';
 import { LinkRow, RowGroup, SectionHeading } from '../../../components/ui';
 import type { Net } from '../../../generated/zod.gen';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -9,6 +10,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 export function NetManagementSection({ net }: { net: Net }) {
   const navigation = useAppNavigation();
   const [operationName, setOperationName] = useState<NetOperationName>();
+  const [isExporting, setIsExporting] = useState(false);
   const hasTag = net.tagUid !== undefined;
   return (
     <>
@@ -22,6 +24,12 @@ export function NetManagementSection({ net }: { net: Net }) {
             onPress={() => navigation.navigate('TaskForm', { netId: net.id })}
           />
         )}
+        <LinkRow
+          icon="document-text-outline"
+          title="Service record"
+          subtitle="Origin and full history as a PDF"
+          onPress={() => setIsExporting(true)}
+        />
         {hasTag && !net.archived && (
           <LinkRow
             icon="pricetag-outline"
@@ -48,6 +56,7 @@ export function NetManagementSection({ net }: { net: Net }) {
           />
         )}
       </RowGroup>
+      {isExporting && <ServiceRecordSheet net={net} onClose={() => setIsExporting(false)} />}
       {operationName && (
         <NetOperationSheet
           net={net}
