@@ -11,6 +11,7 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   saveLabel: string;
   isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
   /** The sheet closes once this resolves. */
   onSave: (values: Output) => Promise<void>;
   onClose: () => void;

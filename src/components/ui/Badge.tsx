@@ -28,6 +28,18 @@ export function BadgeRow({ children }: { children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 
+/** Takes no space when `badges` is empty. */
+export function BadgeList({ badges }: { badges: readonly BadgeProps[] }) {
+  if (badges.length === 0) return null;
+  return (
+    <BadgeRow>
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </BadgeRow>
+  );
+}
+
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',

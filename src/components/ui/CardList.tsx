@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { RefAttributes } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { theme } from '../../theme/theme';
@@ -11,7 +12,9 @@ function RowSeparator() {
 }
 
 /** A virtualised list with the page's padding. Rows are recycled, so they must hold no state. */
-export function CardList<Item>(listProps: FlashListProps<Item>) {
+export function CardList<Item>(
+  listProps: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+) {
   return (
     <FlashList
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

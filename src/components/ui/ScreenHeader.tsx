@@ -1,12 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ButtonAction } from './Button';
+import { HeaderButton, type HeaderAction } from './HeaderButton';
 import { IconButton } from './IconButton';
-import { ThemedText } from './ThemedText';
+import { MAX_HEADER_FONT_SCALE, ThemedText } from './ThemedText';
 import { theme } from '../../theme/theme';
-
-export type HeaderAction = Required<ButtonAction>;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -15,9 +13,6 @@ export interface ScreenHeaderProps {
   onBack?: () => void;
   headerActions?: readonly HeaderAction[];
 }
-
-// The header never scrolls away, so its text grows less than the content's.
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function ScreenHeader({ title, subtitle, onBack, headerActions = [] }: ScreenHeaderProps) {
   const insets = useSafeAreaInsets();
@@ -46,7 +41,7 @@ export function ScreenHeader({ title, subtitle, onBack, headerActions = [] }: Sc
         ) : null}
       </View>
       {headerActions.map((action) => (
-        <IconButton key={action.label} {...action} color="onAccent" />
+        <HeaderButton key={action.label} {...action} />
       ))}
     </View>
   );

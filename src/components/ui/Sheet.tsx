@@ -1,9 +1,18 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
-import { ThemedText } from './ThemedText';
+import { MAX_HEADER_FONT_SCALE, ThemedText } from './ThemedText';
+import { useSlideIn } from './useSlideIn';
 import { theme } from '../../theme/theme';
 
 interface SheetProps {
@@ -22,6 +31,7 @@ interface SheetProps {
  */
 export function Sheet({ title, onClose, children, footer, isScrollable = true }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const { slideStyle, isSliding } = useSlideIn();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -29,14 +39,19 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
         style={[styles.backdrop, { paddingTop: insets.top + theme.space.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }]}
+        <Animated.View
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fill,
+            { paddingBottom: insets.bottom },
+            slideStyle,
+          ]}
         >
           <View style={styles.header}>
             <ThemedText
               role="heading"
               font="heading2"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.fill}
             >
               {title}
@@ -51,7 +66,9 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
             <View style={styles.fill}>{children}</View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </Animated.View>
+        {/* Absorbs the second tap of a double tap, which would land on Confirm or Cancel. */}
+        {isSliding && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </KeyboardAvoidingView>
     </Modal>
   );

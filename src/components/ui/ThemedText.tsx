@@ -9,6 +9,8 @@ interface ThemedTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** A header never scrolls away, so its text grows less than the content's. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function ThemedText({
   font = 'body',
