@@ -13,6 +13,10 @@ export class FakeClock implements Clock {
     return systemClock.getTimeZone();
   }
 
+  getJitter(): number {
+    return systemClock.getJitter();
+  }
+
   setTimeout(callback: () => void, delayMs: number): () => void {
     return systemClock.setTimeout(callback, delayMs);
   }

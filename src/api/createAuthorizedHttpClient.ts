@@ -36,6 +36,11 @@ export function createAuthorizedHttpClient(
   async function refreshAccessToken(): Promise<void> {
     try {
       ({ accessToken } = await authClient.refreshAccessToken(options.refreshToken));
+    } catch (error) {
+      if (!(error instanceof ApiError) || getSessionEndReason(error)) throw error;
+      // The caller would take this status for the answer to its own request, which was not run.
+      const message = `token refresh failed: status=${error.status}`;
+      throw new ApiError(503, { errorCode: 'service_unavailable', message });
     } finally {
       pendingRefresh = undefined;
     }

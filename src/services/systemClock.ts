@@ -7,6 +7,7 @@ export const systemClock: Clock = {
     // Some phones report an offset such as GMT+01:00, which is not an IANA name.
     return timeZone.includes('/') ? timeZone : 'UTC';
   },
+  getJitter: () => Math.random(),
   setTimeout: (callback, delayMs) => {
     const timeoutId = setTimeout(callback, delayMs);
     return () => clearTimeout(timeoutId);

@@ -14,7 +14,7 @@ export interface RebaseResult {
 }
 
 function isWithoutEffect(event: NetEvent): boolean {
-  const setsStatus = event.type === 'wash' || event.type === 'repair';
+  const setsStatus = event.type === 'wash' || event.type === 'repair' || event.passed === false;
   return event.isHistoryOnly === true || (setsStatus && event.toStatus === undefined);
 }
 
@@ -43,6 +43,9 @@ export function rebaseOperations(
       rebase.resentOperations.push({ ...operation, version: net.version });
       const newEvents = operation.op === 'event.void' ? [] : (result.changes.events ?? []);
       rebase.hasLostEffect ||= newEvents.some(isWithoutEffect);
+    } else if (result.error.errorCode === 'forbidden') {
+      // The cached role can be out of date, and history is permanent, so the server decides.
+      rebase.resentOperations.push({ ...operation, version: net.version });
     } else if (operation.op === 'event.create') {
       const payload = { ...operation.payload, isHistoryOnly: true };
       const historyOperation = { ...operation, payload, version: undefined };

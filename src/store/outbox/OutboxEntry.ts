@@ -6,6 +6,8 @@ import { zErrorCode } from '../../generated/zod.gen';
 export const outboxEntrySchema = z.object({
   /** The position in the member's outbox, which keeps the order of the taps. */
   sequence: z.int(),
+  /** The position after a retry. `sequence` remains the key, so that a retry is one atomic write. */
+  retrySequence: z.int().optional(),
   operation: operationSchema,
   /** How often the API answered 500 to this operation alone. */
   attempts: z.int(),

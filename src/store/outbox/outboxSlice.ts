@@ -22,6 +22,14 @@ export const outboxSlice = createSlice({
       entryAdapter.getInitialState({ unreadableCount: payload.unreadableCount }, payload.entries),
     entriesChanged: (state, { payload }: PayloadAction<readonly OutboxEntry[]>) =>
       entryAdapter.setMany(state, payload),
+    entriesRetried: (state, { payload }: PayloadAction<readonly OutboxEntry[]>) => {
+      // Removed first, so that they are appended after the entries that are already pending.
+      entryAdapter.removeMany(
+        state,
+        payload.map((entry) => entry.sequence),
+      );
+      entryAdapter.addMany(state, payload);
+    },
     entryDiscarded: (state, { payload }: PayloadAction<OutboxEntry>) =>
       entryAdapter.removeOne(state, payload.sequence),
   },
@@ -34,7 +42,7 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { outboxLoaded, entriesChanged, entryDiscarded } = outboxSlice.actions;
+export const { outboxLoaded, entriesChanged, entriesRetried, entryDiscarded } = outboxSlice.actions;
 
 const { selectAll: selectEntries } = entryAdapter.getSelectors(
   (state: { outbox: typeof initialState }) => state.outbox,

@@ -1,5 +1,10 @@
 import type { OutboxEntry } from './OutboxEntry';
-import { entriesChanged, entryDiscarded, selectRejectedEntries } from './outboxSlice';
+import {
+  entriesChanged,
+  entriesRetried,
+  entryDiscarded,
+  selectRejectedEntries,
+} from './outboxSlice';
 import { buildOperations, type OperationDraft } from '../../domain/operations/drafts';
 import { RuleError } from '../../domain/operations/RuleError';
 import { toTimestamp } from '../../domain/timestamps';
@@ -34,13 +39,7 @@ export function enqueueOperations(
         operation,
         attempts: 0,
       }));
-      try {
-        await outboxStorage.saveEntries(entries);
-      } catch (error) {
-        // Part of a failed write can be in storage, and would be sent after the next start.
-        await outboxStorage.removeEntries(entries);
-        throw error;
-      }
+      await outboxStorage.addEntries(entries);
       dispatch(entriesChanged(entries));
       void syncLoop.requestSync();
       return operations;
@@ -67,7 +66,10 @@ export function checkOperation(draft: OperationDraft): AppThunk<RuleError | unde
   };
 }
 
-/** Moves entries from "Not sent" back into the queue. A stale version is resolved by its 409. */
+/**
+ * Moves entries from "Not sent" to the end of the queue, after any pending fix for their cause. A
+ * stale version is resolved by its 409.
+ */
 export function retryEntries(entries: readonly OutboxEntry[]): AppThunk {
   return async (dispatch, getState, extra) => {
     const { outboxQueue, outboxStorage, syncLoop } = requireSession(extra);
@@ -79,10 +81,11 @@ export function retryEntries(entries: readonly OutboxEntry[]): AppThunk {
           // The server would repeat a stored rejection, so that needs a new id. After a 500 the
           // outcome is unknown, and only the same id prevents a duplicate.
           const id = errorCode === 'internal_error' ? operation.id : extra.services.createId();
-          return { sequence, operation: { ...operation, id }, attempts: 0 };
+          const retrySequence = outboxStorage.allocateSequence();
+          return { sequence, retrySequence, operation: { ...operation, id }, attempts: 0 };
         });
       await outboxStorage.saveEntries(retriedEntries);
-      dispatch(entriesChanged(retriedEntries));
+      dispatch(entriesRetried(retriedEntries));
       void syncLoop.requestSync();
     });
   };
@@ -94,7 +97,7 @@ export function discardEntry(entry: OutboxEntry): AppThunk {
     const { outboxQueue, outboxStorage } = requireSession(extra);
     await outboxQueue.run(async () => {
       if (!selectRejectedEntries(getState()).includes(entry)) return;
-      await outboxStorage.removeEntries([entry]);
+      await outboxStorage.discardEntry(entry);
       dispatch(entryDiscarded(entry));
     });
   };

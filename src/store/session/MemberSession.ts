@@ -12,7 +12,7 @@ export interface MemberSession {
   abortController: AbortController;
   cacheStorage: CacheStorage;
   outboxStorage: OutboxStorage;
-  /** Orders the user's changes to the outbox, so that each one sees those before it. */
+  /** Orders the user's and the sync loop's changes to the outbox, so each sees those before it. */
   outboxQueue: SerialQueue;
   /** Orders the updates of the phone's notifications, so that none is shown twice. */
   alertQueue: SerialQueue;

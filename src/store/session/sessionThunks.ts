@@ -37,14 +37,13 @@ function openSession(credentials: Credentials): AppThunk {
       signal: abortController.signal,
       onSessionEnd: (reason) => void dispatch(endSession(reason)),
     });
-    const parts = { api, cacheStorage, outboxStorage };
+    const parts = { api, cacheStorage, outboxStorage, outboxQueue: new SerialQueue() };
     const syncLoop = new SyncLoop({ ...parts, memberId, services, dispatch, getState });
     extra.session = {
       ...parts,
       credentials,
       abortController,
       syncLoop,
-      outboxQueue: new SerialQueue(),
       alertQueue: new SerialQueue(),
     };
 

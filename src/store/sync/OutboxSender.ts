@@ -1,4 +1,5 @@
 import { AdaptiveSize } from './AdaptiveSize';
+import { saveEntries, storeRejections } from './outboxUpdates';
 import type { SyncContext } from './SyncContext';
 import { ApiError } from '../../api/errors';
 import type { ErrorResponse, Net } from '../../generated/zod.gen';
@@ -12,13 +13,19 @@ const DECISION_STATUSES = [400, 403, 409, 413, 422];
 
 type Outcome = { status: number } & Partial<ErrorResponse>;
 
+interface Conflict {
+  operationId: string;
+  /** The server's current net. */
+  net: Net | undefined;
+}
+
 export class OutboxSender {
   readonly batchSize = new AdaptiveSize(MAX_BATCH_SIZE);
 
   constructor(private readonly context: SyncContext) {}
 
-  /** Sends the pending entries in order. Stops at a 409, and then returns the server's net. */
-  async flushOutbox(): Promise<Net | undefined> {
+  /** Sends the pending entries in order. Stops at a 409, and returns it. */
+  async flushOutbox(): Promise<Conflict | undefined> {
     for (;;) {
       const entries = selectPendingEntries(this.context.getState()).slice(0, this.batchSize.value);
       const [firstEntry] = entries;
@@ -29,9 +36,11 @@ export class OutboxSender {
       this.batchSize.recordSuccess();
       await this.storeOutcomes(entries, outcomes);
 
-      const conflictedNet = outcomes.find(({ status }) => status === 409)?.net;
       // After a deactivation the entries stay pending, and the next request ends the session.
-      if (conflictedNet || outcomes.some(isDeactivation)) return conflictedNet;
+      if (outcomes.some(isDeactivation)) return undefined;
+      const conflictIndex = outcomes.findIndex(({ status }) => status === 409);
+      const operationId = entries[conflictIndex]?.operation.id;
+      if (operationId) return { operationId, net: outcomes[conflictIndex]?.net };
     }
   }
 
@@ -56,7 +65,7 @@ export class OutboxSender {
 
       const attempts = entry.attempts + 1;
       if (attempts >= MAX_ATTEMPTS) return { status: 500, errorCode: 'internal_error' };
-      await this.saveEntries([{ ...entry, attempts }]);
+      await saveEntries(this.context, [{ ...entry, attempts }]);
       throw error;
     }
   }
@@ -71,12 +80,8 @@ export class OutboxSender {
       else rejectedEntries.push({ ...entry, errorCode: outcome.errorCode ?? 'validation_failed' });
     }
     this.context.dispatch(entriesChanged(acceptedEntries));
-    if (rejectedEntries.length > 0) await this.saveEntries(rejectedEntries);
-  }
-
-  private async saveEntries(entries: readonly OutboxEntry[]): Promise<void> {
-    await this.context.outboxStorage.saveEntries(entries);
-    this.context.dispatch(entriesChanged(entries));
+    if (rejectedEntries.length === 0) return;
+    await this.context.outboxQueue.run(() => storeRejections(this.context, rejectedEntries));
   }
 }
 

@@ -3,9 +3,12 @@ import { historyLoaded } from '../cache/cacheSlice';
 import { StorageError } from '../StorageError';
 import { ChangePuller } from './ChangePuller';
 import { OutboxSender } from './OutboxSender';
-import { resolveConflict } from './resolveConflict';
+import { resolveConflict } from './outboxUpdates';
 import type { SyncContext } from './SyncContext';
 import { syncFinished, syncStarted, type SyncFailure } from './syncSlice';
+
+/** Per operation and cycle. The operation then stays pending, for a pull and a backoff delay. */
+const MAX_CONFLICT_COUNT = 3;
 
 async function captureFailure(step: Promise<void>): Promise<SyncFailure | undefined> {
   try {
@@ -55,12 +58,21 @@ export class SyncCycle {
   }
 
   private async pushOperations(): Promise<void> {
-    let conflictedNet = await this.sender.flushOutbox();
-    while (conflictedNet) {
+    const { cacheStorage, outboxQueue } = this.context;
+    const conflictCountsById = new Map<string, number>();
+    for (;;) {
+      const conflict = await this.sender.flushOutbox();
+      if (!conflict) return;
+
+      const { operationId, net } = conflict;
+      const conflictCount = (conflictCountsById.get(operationId) ?? 0) + 1;
+      conflictCountsById.set(operationId, conflictCount);
+      if (!net || conflictCount === MAX_CONFLICT_COUNT) {
+        throw new Error(`unresolved 409: operationId=${operationId} count=${conflictCount}`);
+      }
       // With no cache, as after a sign-in, the rules would find every pending operation invalid.
-      if (this.context.cacheStorage.manifest.cursor === undefined) await this.puller.pullChanges();
-      await resolveConflict(this.context, conflictedNet);
-      conflictedNet = await this.sender.flushOutbox();
+      if (cacheStorage.manifest.cursor === undefined) await this.puller.pullChanges();
+      await outboxQueue.run(() => resolveConflict(this.context, net));
     }
   }
 }

@@ -61,11 +61,19 @@ export class SyncLoop {
       this.isCycleRequested = false;
       const failure = await this.cycle.run();
       this.cycleFailureCount = failure ? this.cycleFailureCount + 1 : 0;
-      // After a successful cycle the access token is known to be valid.
-      if (!failure) this.openSocket();
-      this.scheduleCycle(failure ? getBackoffDelayMs(this.cycleFailureCount) : MAX_SYNC_DELAY_MS);
+      if (failure) {
+        this.scheduleRetry(this.cycleFailureCount);
+      } else {
+        // After a successful cycle the access token is known to be valid.
+        this.openSocket();
+        this.scheduleCycle(MAX_SYNC_DELAY_MS);
+      }
     }
     this.runningCycles = undefined;
+  }
+
+  private scheduleRetry(failureCount: number): void {
+    this.scheduleCycle(getBackoffDelayMs(failureCount, this.context.services.clock.getJitter()));
   }
 
   private scheduleCycle(delayMs: number): void {
@@ -97,7 +105,7 @@ export class SyncLoop {
       onClose: () => {
         this.socket = undefined;
         this.socketFailureCount += 1;
-        this.scheduleCycle(getBackoffDelayMs(this.socketFailureCount));
+        this.scheduleRetry(this.socketFailureCount);
       },
     });
   }

@@ -1,0 +1,61 @@
+import { execFileSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { URL } from 'node:url';
+
+import { startTcpProxy } from './tcpProxy';
+import { LOOPBACK_HOST } from '../../../dev/backend/addresses';
+import {
+  createDatabaseIfAbsent,
+  createTemporaryDatabase,
+  dropDatabase,
+} from '../../../dev/backend/databases';
+import { readDatabaseUrl } from '../../../dev/backend/databaseUrl';
+import { spawnGoServer } from '../../../dev/backend/goServer';
+import { Mailbox } from '../../../dev/backend/Mailbox';
+
+const DEFAULT_POSTGRES_PORT = 5432;
+
+/** The Go server, with a database that a test can disconnect, dump and restore. */
+export async function startProxiedGoServer() {
+  const variables: NodeJS.Dict<string> = process.env;
+  const { addMail, readVerificationCode } = new Mailbox();
+  const jwtSecret = randomBytes(32).toString('hex');
+  const databaseUrl = await createTemporaryDatabase(readDatabaseUrl());
+  const proxiedUrl = new URL(databaseUrl);
+  const proxy = await startTcpProxy(
+    proxiedUrl.hostname,
+    Number(proxiedUrl.port) || DEFAULT_POSTGRES_PORT,
+  );
+  proxiedUrl.host = proxy.address;
+
+  const spawnServer = (listenAddress: string) =>
+    spawnGoServer({
+      databaseUrl: proxiedUrl.href,
+      binaryPath: variables.NETLOFT_SERVER_BINARY,
+      env: { AUTH_RATE_LIMIT: '1000000', JWT_SECRET: jwtSecret, LISTEN_ADDRESS: listenAddress },
+      onMail: addMail,
+    });
+  let server = await spawnServer(`${LOOPBACK_HOST}:0`);
+  const { baseUrl } = server;
+
+  return {
+    baseUrl,
+    readVerificationCode,
+    setDatabaseOffline: proxy.setOffline,
+    dumpDatabase: () => execFileSync('pg_dump', ['--format=custom', databaseUrl]),
+    /** Follows the procedure in docs/server.md, and listens on the same address afterwards. */
+    restoreDatabase: async (dump: Buffer) => {
+      await server.stop();
+      await dropDatabase(databaseUrl);
+      await createDatabaseIfAbsent(databaseUrl);
+      const options = ['--no-owner', '--single-transaction', '--dbname', databaseUrl];
+      execFileSync('pg_restore', options, { input: dump });
+      server = await spawnServer(new URL(baseUrl).host);
+    },
+    stop: async () => {
+      await server.stop();
+      await proxy.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
