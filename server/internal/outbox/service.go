@@ -58,6 +58,7 @@ func (s *Service) Apply(ctx context.Context, sender domain.Member, operations []
 				break
 			}
 		}
+		tx.InsertOutcomes(sender.ID, current.newOutcomes)
 		if err := current.revokeInvitations(ctx); err != nil {
 			return err
 		}

@@ -15,7 +15,13 @@ func (tx *Tx) queueOutcomeLookup(destination *[]Outcome, memberID string, operat
 		memberID, operationIDs)
 }
 
-func (tx *Tx) InsertOutcome(memberID string, outcome Outcome) {
-	tx.queue(`INSERT INTO outcomes (operation_id, member_id, error) VALUES ($1, $2, $3)`,
-		outcome.OperationID, memberID, outcome.Error)
+func (tx *Tx) InsertOutcomes(memberID string, outcomes []Outcome) {
+	var operationIDs []string
+	var rejections []*domain.Error
+	for _, outcome := range outcomes {
+		operationIDs = append(operationIDs, outcome.OperationID)
+		rejections = append(rejections, outcome.Error)
+	}
+	tx.queue(`INSERT INTO outcomes (member_id, operation_id, error) SELECT $1, * FROM unnest($2::uuid[], $3::json[])`,
+		memberID, operationIDs, rejections)
 }

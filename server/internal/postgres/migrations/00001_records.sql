@@ -1,7 +1,7 @@
 -- +goose Up
 
--- Keys are (id, org_id), so the database refuses a reference across organisations. org_id comes last,
--- and the revision indexes are partial, or the planner picks them for id lookups on new tables.
+-- Keys are (id, org_id), so the database refuses a reference across organisations. Every other index
+-- that holds org_id is partial, or the planner scans it for id lookups on a table with no statistics.
 
 CREATE TABLE organisations (
     id         uuid PRIMARY KEY,
@@ -106,9 +106,9 @@ CREATE TABLE nets (
     FOREIGN KEY (location_id, org_id) REFERENCES locations
 );
 -- The server computes normalized_code, because lower() depends on the database's locale.
-CREATE UNIQUE INDEX nets_code ON nets (normalized_code, org_id);
-CREATE UNIQUE INDEX nets_tag_uid ON nets (tag_uid, org_id);
-CREATE INDEX nets_location ON nets (location_id, org_id);
+CREATE UNIQUE INDEX nets_code ON nets (normalized_code, org_id) WHERE normalized_code IS NOT NULL;
+CREATE UNIQUE INDEX nets_tag_uid ON nets (tag_uid, org_id) WHERE tag_uid IS NOT NULL;
+CREATE INDEX nets_location ON nets (location_id);
 CREATE INDEX nets_revision ON nets (org_id, revision) WHERE revision IS NOT NULL;
 
 CREATE TABLE events (
@@ -147,7 +147,7 @@ CREATE TABLE events (
     FOREIGN KEY (from_location_id, org_id) REFERENCES locations,
     FOREIGN KEY (to_location_id, org_id) REFERENCES locations
 );
-CREATE INDEX events_net ON events (net_id, org_id);
+CREATE INDEX events_net ON events (net_id);
 CREATE INDEX events_revision ON events (org_id, revision) WHERE revision IS NOT NULL;
 
 CREATE TABLE tasks (
@@ -169,7 +169,7 @@ CREATE TABLE tasks (
     FOREIGN KEY (created_by, org_id) REFERENCES members (id, org_id),
     FOREIGN KEY (done_event_id, org_id) REFERENCES events
 );
-CREATE INDEX tasks_net ON tasks (net_id, org_id);
+CREATE INDEX tasks_net ON tasks (net_id);
 CREATE INDEX tasks_revision ON tasks (org_id, revision) WHERE revision IS NOT NULL;
 
 CREATE TABLE shifts (
