@@ -8,8 +8,9 @@ import { compareTasks, isOpenTaskOf } from '../domain/tasks';
 export const selectTasksById = (state: RootState) => selectRecords(state).tasks;
 
 /** Everyone's open and started tasks, the earliest due date first. */
-export const selectOpenTasks = createSelector(selectTasksById, (tasks) =>
-  [...tasks.values()].filter(isOpenTask).sort(compareTasks),
+export const selectOpenTasks = createSelector(
+  (state: RootState) => selectRecords(state).openTasks,
+  (openTasks) => [...openTasks.values()].sort(compareTasks),
 );
 
 export const selectMyOpenTasks = createSelector(

@@ -1,8 +1,8 @@
-import type { Net, NetEvent } from '../../generated/zod.gen';
+import type { Net, NetEvent, Task } from '../../generated/zod.gen';
 import { findPartitionIndex } from '../findPartitionIndex';
 import { normalizeNetCode } from '../netCodes';
 import type { FarmRecords, RecordChanges } from './farmRecords';
-import { compareEvents } from './queries';
+import { compareEvents, getNetEvents, isOpenTask } from './queries';
 
 type NetIndex = ReadonlyMap<string, string>;
 
@@ -13,6 +13,7 @@ type NetIndex = ReadonlyMap<string, string>;
 export class RecordsBuilder {
   readonly records: FarmRecords;
   private readonly copiedTables = new Set<ReadonlyMap<string, unknown>>();
+  private readonly copiedEventsByNetId = new Map<string, NetEvent[]>();
 
   constructor(base: FarmRecords) {
     this.records = { ...base };
@@ -25,12 +26,12 @@ export class RecordsBuilder {
     records.invitations = this.upsertRows(records.invitations, changes.invitations);
     records.sites = this.upsertRows(records.sites, changes.sites);
     records.locations = this.upsertRows(records.locations, changes.locations);
-    records.tasks = this.upsertRows(records.tasks, changes.tasks);
     records.shifts = this.upsertRows(records.shifts, changes.shifts);
     records.alerts = this.upsertRows(records.alerts, changes.alerts);
     for (const net of changes.nets ?? []) this.upsertNet(net);
-    for (const [netId, eventsById] of groupEventsByNet(changes.events ?? [])) {
-      this.upsertNetEvents(netId, eventsById);
+    this.upsertTasks(changes.tasks);
+    for (const event of changes.events ?? []) {
+      upsertEvent(this.getWritableEvents(event.netId), event);
     }
   }
 
@@ -78,29 +79,52 @@ export class RecordsBuilder {
     return writableIndex;
   }
 
-  private upsertNetEvents(netId: string, eventsById: Map<string, NetEvent>): void {
-    const table = this.getWritableTable(this.records.eventsByNetId);
-    const events = (table.get(netId) ?? []).filter((event) => !eventsById.has(event.id));
-    for (const event of eventsById.values()) insertEvent(events, event);
-    this.records.eventsByNetId = table.set(netId, events);
+  private upsertTasks(changedTasks: readonly Task[] | undefined): void {
+    if (!changedTasks?.length) return;
+    const { records } = this;
+    const tasks = this.getWritableTable(records.tasks);
+    const openTasks = this.getWritableTable(records.openTasks);
+    let taskIdsByNetId: Map<string, readonly string[]> | undefined;
+    for (const task of changedTasks) {
+      if (!tasks.has(task.id)) {
+        taskIdsByNetId ??= this.getWritableTable(records.taskIdsByNetId);
+        taskIdsByNetId.set(task.netId, [...(taskIdsByNetId.get(task.netId) ?? []), task.id]);
+      }
+      tasks.set(task.id, task);
+      if (isOpenTask(task)) openTasks.set(task.id, task);
+      else openTasks.delete(task.id);
+    }
+    records.tasks = tasks;
+    records.openTasks = openTasks;
+    records.taskIdsByNetId = taskIdsByNetId ?? records.taskIdsByNetId;
+  }
+
+  private getWritableEvents(netId: string): NetEvent[] {
+    const { records } = this;
+    let events = this.copiedEventsByNetId.get(netId);
+    if (!events) {
+      events = [...getNetEvents(records, netId)];
+      this.copiedEventsByNetId.set(netId, events);
+      records.eventsByNetId = this.getWritableTable(records.eventsByNetId).set(netId, events);
+    }
+    return events;
   }
 }
 
-function insertEvent(sortedEvents: NetEvent[], event: NetEvent): void {
-  const isBefore = (other: NetEvent) => compareEvents(other, event) <= 0;
+function upsertEvent(sortedEvents: NetEvent[], event: NetEvent): void {
   const lastEvent = sortedEvents.at(-1);
-  // Most events arrive in order, and each comparison parses two timestamps.
-  if (!lastEvent || isBefore(lastEvent)) sortedEvents.push(event);
-  else sortedEvents.splice(findPartitionIndex(sortedEvents, isBefore), 0, event);
-}
-
-function groupEventsByNet(events: readonly NetEvent[]): Map<string, Map<string, NetEvent>> {
-  const groups = new Map<string, Map<string, NetEvent>>();
-  for (const event of events) {
-    const group = groups.get(event.netId) ?? new Map<string, NetEvent>();
-    groups.set(event.netId, group.set(event.id, event));
+  // An event's `at` and `netVersion` never change, so one that sorts after all the others is new.
+  if (!lastEvent || compareEvents(lastEvent, event) < 0) {
+    sortedEvents.push(event);
+    return;
   }
-  return groups;
+  const existingIndex = sortedEvents.findIndex(({ id }) => id === event.id);
+  if (existingIndex === -1) {
+    const index = findPartitionIndex(sortedEvents, (other) => compareEvents(other, event) <= 0);
+    sortedEvents.splice(index, 0, event);
+  } else {
+    sortedEvents[existingIndex] = event;
+  }
 }
 
 export function mergeRecords(base: FarmRecords, changes: RecordChanges): FarmRecords {

@@ -34,6 +34,9 @@ export interface FarmRecords {
   /** Keyed by `normalizeNetCode`. */
   netIdsByCode: ReadonlyMap<string, string>;
   netIdsByTagUid: ReadonlyMap<string, string>;
+  taskIdsByNetId: ReadonlyMap<string, readonly string[]>;
+  /** The few entries of `tasks` that are open or started. */
+  openTasks: ReadonlyMap<string, Task>;
 }
 
 /** Records to insert or replace: a sync page, or the effect of an operation. */
@@ -52,4 +55,6 @@ export const EMPTY_RECORDS: FarmRecords = {
   eventsByNetId: new Map(),
   netIdsByCode: new Map(),
   netIdsByTagUid: new Map(),
+  taskIdsByNetId: new Map(),
+  openTasks: new Map(),
 };

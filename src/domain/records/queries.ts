@@ -19,11 +19,22 @@ export function getNetEvents(records: FarmRecords, netId: string): readonly NetE
   return records.eventsByNetId.get(netId) ?? NO_EVENTS;
 }
 
-/** Scans the whole history. Prefer `getNetEvents` where the net is known. */
+// A void names only its event, and its preview, its check and each replay look that event up.
+const netIdsByFoundEventId = new Map<string, string>();
+
+/** The first call for an event scans the whole history. Prefer `getNetEvents` where the net is known. */
 export function findEvent(records: FarmRecords, eventId: string): NetEvent | undefined {
-  for (const events of records.eventsByNetId.values()) {
-    const event = events.find(({ id }) => id === eventId);
-    if (event) return event;
+  const findOnNet = (netId: string) =>
+    getNetEvents(records, netId).find(({ id }) => id === eventId);
+  const knownNetId = netIdsByFoundEventId.get(eventId);
+  const knownEvent = knownNetId === undefined ? undefined : findOnNet(knownNetId);
+  if (knownEvent) return knownEvent;
+
+  for (const netId of records.eventsByNetId.keys()) {
+    const event = findOnNet(netId);
+    if (!event) continue;
+    netIdsByFoundEventId.set(eventId, netId);
+    return event;
   }
   return undefined;
 }
@@ -53,7 +64,8 @@ export function isOpenTask(task: Task): boolean {
 }
 
 export function listNetTasks(records: FarmRecords, netId: string): Task[] {
-  return [...records.tasks.values()].filter((task) => task.netId === netId);
+  const taskIds = records.taskIdsByNetId.get(netId) ?? [];
+  return taskIds.map((taskId) => records.tasks.get(taskId)).filter((task) => task !== undefined);
 }
 
 export function findOpenShift(shifts: FarmRecords['shifts'], memberId: string): Shift | undefined {

@@ -53,10 +53,10 @@ export class CacheStorage {
 
   /** Reads everything but the events. An unreadable cache has no cursor, so it is pulled again. */
   async load(storedKeys: readonly string[]): Promise<CachedData> {
-    this.chunks.registerStoredKeys(storedKeys);
     const texts = await this.storage.getItems([this.manifestKey, this.syncTimeKey]);
     const manifest = parseStoredValue(manifestSchema, texts[0]) ?? EMPTY_MANIFEST;
     const syncTime = parseStoredValue(syncTimeSchema, texts[1]);
+    this.chunks.registerStoredKeys(storedKeys, [manifest.recordChunks, manifest.eventChunks]);
     const records = await this.readList(manifest.recordChunks, EMPTY_RECORDS);
     this.manifest = records ? manifest : EMPTY_MANIFEST;
     return { records: records ?? EMPTY_RECORDS, syncTime };

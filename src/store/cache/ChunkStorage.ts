@@ -10,6 +10,7 @@ import { RecordsBuilder } from '../../domain/records/RecordsBuilder';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { throwStorageError } from '../StorageError';
 import { encodeChunks, MAX_CHUNK_LENGTH } from './encodeChunks';
+import { IdPool } from './IdPool';
 
 const MAX_SMALL_CHUNK_COUNT = 32;
 
@@ -36,20 +37,32 @@ export class ChunkStorage {
     private readonly keyPrefix: string,
   ) {}
 
-  registerStoredKeys(storedKeys: readonly string[]): void {
+  /** `storedLists` can name removed chunks. Reusing those ids would make a stale list readable. */
+  registerStoredKeys(storedKeys: readonly string[], storedLists: readonly ChunkList[]): void {
     const keys = storedKeys.filter((key) => key.startsWith(this.keyPrefix));
     this.storedChunkIds = new Set(keys.map((key) => Number(key.slice(this.keyPrefix.length))));
-    this.lastChunkId = Math.max(0, ...this.storedChunkIds);
+    const listedIds = storedLists.flatMap((list) => list.chunkIds);
+    this.lastChunkId = Math.max(0, ...this.storedChunkIds, ...listedIds);
   }
 
-  /** Returns `base` with the chunks' rows. Reads one chunk at a time, to keep the UI responsive. */
+  /** Returns `base` with the chunks' rows. Parses one chunk at a time, to keep the UI responsive. */
   async readChunks(chunkIds: readonly number[], base = EMPTY_RECORDS): Promise<FarmRecords> {
     const builder = new RecordsBuilder(base);
-    for (const chunkId of chunkIds) {
-      const text = await this.storage.getItem(this.getKey(chunkId));
+    const idPool = new IdPool();
+    let pendingRead: Promise<string | null> | undefined;
+    for (const [index, chunkId] of chunkIds.entries()) {
+      const text = await (pendingRead ?? this.storage.getItem(this.getKey(chunkId)));
       if (text === null) throw new Error(`cache chunk is missing: chunkId=${chunkId}`);
+      const nextChunkId = chunkIds[index + 1];
+      if (nextChunkId !== undefined) {
+        // The next chunk is read while this one is parsed. Its error surfaces at the await above.
+        pendingRead = this.storage.getItem(this.getKey(nextChunkId));
+        pendingRead.catch(() => undefined);
+      }
       // The rows were validated when they were pulled.
-      builder.upsert(JSON.parse(text) as RecordChanges);
+      const changes = JSON.parse(text) as RecordChanges;
+      idPool.internEventIds(changes.events ?? []);
+      builder.upsert(changes);
     }
     return builder.records;
   }

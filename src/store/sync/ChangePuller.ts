@@ -1,12 +1,14 @@
 import { AdaptiveSize } from './AdaptiveSize';
 import type { SyncContext } from './SyncContext';
 import { pullProgressed } from './syncSlice';
+import { ApiError } from '../../api/errors';
 import { EMPTY_RECORDS, type FarmRecords } from '../../domain/records/farmRecords';
 import { countRows } from '../../domain/records/recordChanges';
 import { RecordsBuilder } from '../../domain/records/RecordsBuilder';
 import type { SyncPage } from '../../generated/zod.gen';
 import { pullCompleted } from '../cache/cacheSlice';
 import { EMPTY_MANIFEST, type Manifest } from '../cache/CacheStorage';
+import { IdPool } from '../cache/IdPool';
 import type { SyncTime } from '../cache/SyncTime';
 import { selectAcceptedEntries } from '../outbox/outboxSlice';
 
@@ -28,6 +30,7 @@ export class ChangePuller {
   readonly pageSize = new AdaptiveSize(MAX_PAGE_SIZE);
   /** Kept after a failure, so that a long pull on a poor link resumes where it stopped. */
   private stagedPull: StagedPull | undefined;
+  private readonly idPool = new IdPool();
 
   constructor(private readonly context: SyncContext) {}
 
@@ -53,7 +56,7 @@ export class ChangePuller {
   private async requestPage(cursor: string | undefined) {
     const limit = this.pageSize.value;
     try {
-      const page = await this.context.api.getSyncPage(cursor, limit);
+      const page = await this.getPageOrReset(cursor, limit);
       this.pageSize.recordSuccess();
       const serverTimeMs = Date.parse(page.serverTime);
       const clockOffsetMs = serverTimeMs - this.context.services.clock.getTime();
@@ -64,8 +67,20 @@ export class ChangePuller {
     }
   }
 
+  /** A cursor that the server refuses would block every later pull, so the cache starts again. */
+  private async getPageOrReset(cursor: string | undefined, limit: number): Promise<SyncPage> {
+    const { api } = this.context;
+    try {
+      return await api.getSyncPage(cursor, limit);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.body.errorCode !== 'invalid_cursor') throw error;
+      return { ...(await api.getSyncPage(undefined, limit)), isCacheReset: true };
+    }
+  }
+
   private async stagePage(stagedPull: StagedPull, page: SyncPage): Promise<void> {
     stagedPull.manifest = await this.context.cacheStorage.stagePage(stagedPull.manifest, page);
+    this.idPool.internEventIds(page.records.events);
     stagedPull.builder.upsert(page.records);
     stagedPull.rowCount += countRows(page.records);
   }

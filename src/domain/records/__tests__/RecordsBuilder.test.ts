@@ -2,8 +2,9 @@ import {
   createTestEvent,
   createTestNet,
   createTestRecords,
+  createTestTask,
 } from '../../../../tests/support/records';
-import { findNetByCode, findNetByTagUid, getNetEvents } from '../queries';
+import { findNetByCode, findNetByTagUid, getNetEvents, listNetTasks } from '../queries';
 import { mergeRecords, RecordsBuilder } from '../RecordsBuilder';
 
 const TAG_UID = '04A1B2C3';
@@ -72,4 +73,59 @@ it('follows a code and a tag that two nets swapped within one page', () => {
   expect(findNetByCode(actual, net.code)?.id).toBe(otherNet.id);
   expect(findNetByCode(actual, otherNet.code)?.id).toBe(net.id);
   expect(findNetByTagUid(actual, TAG_UID)?.id).toBe(otherNet.id);
+});
+
+it('places a backdated event before the later ones', () => {
+  const backdatedEvent = createTestEvent({ at: '2000-01-01T10:00:00Z' });
+
+  const actual = mergeRecords(createBase(), { events: [backdatedEvent] });
+
+  expect(getNetEvents(actual, net.id)).toEqual([backdatedEvent, wash]);
+});
+
+it('replaces an event that is not the latest', () => {
+  const laterEvent = createTestEvent({ at: '2099-01-01T10:00:00Z' });
+  const voidedWash = { ...wash, voidReason: 'Wrong net' };
+
+  const actual = mergeRecords(createBase(), { events: [laterEvent, voidedWash] });
+
+  expect(getNetEvents(actual, net.id)).toEqual([voidedWash, laterEvent]);
+});
+
+describe('task indexes', () => {
+  const openTask = createTestTask();
+  const doneTask = { ...openTask, status: 'done' } as const;
+  const secondTask = createTestTask();
+
+  it('removes a finished task from the open ones', () => {
+    const actual = mergeRecords(createTestRecords({ tasks: [openTask] }), { tasks: [doneTask] });
+
+    expect(actual.openTasks.size).toBe(0);
+  });
+
+  it('returns a reopened task to the open ones', () => {
+    const actual = mergeRecords(createTestRecords({ tasks: [doneTask] }), { tasks: [openTask] });
+
+    expect([...actual.openTasks.values()]).toEqual([openTask]);
+  });
+
+  it('lists a changed task once under its net', () => {
+    const actual = createTestRecords({ tasks: [openTask, secondTask, doneTask] });
+
+    expect(listNetTasks(actual, net.id)).toEqual([doneTask, secondTask]);
+  });
+
+  it("leaves out another net's task", () => {
+    const actual = createTestRecords({ tasks: [openTask, { ...secondTask, netId: otherNet.id }] });
+
+    expect(listNetTasks(actual, net.id)).toEqual([openTask]);
+  });
+
+  it('never modifies those of the base records', () => {
+    const base = createTestRecords({ tasks: [openTask] });
+
+    mergeRecords(base, { tasks: [doneTask, secondTask] });
+
+    expect(base).toEqual(createTestRecords({ tasks: [openTask] }));
+  });
 });

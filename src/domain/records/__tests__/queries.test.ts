@@ -4,7 +4,7 @@ import {
   createTestRecords,
 } from '../../../../tests/support/records';
 import type { NetEvent } from '../../../generated/zod.gen';
-import { findLatestEvent, findNetByCode } from '../queries';
+import { findEvent, findLatestEvent, findNetByCode } from '../queries';
 
 const EARLIER = '2026-06-01T10:00:00Z';
 const LATER = '2026-06-01T10:00:00.5Z';
@@ -19,6 +19,30 @@ describe('findNetByCode', () => {
 
   it('does not ignore leading zeros', () => {
     expect(findNetByCode(records, 'Ø-7')).toBeUndefined();
+  });
+});
+
+describe('findEvent', () => {
+  const event = createTestEvent();
+
+  beforeEach(() => {
+    findEvent(createTestRecords({ events: [event] }), event.id);
+  });
+
+  it('returns the current version of an event that it found before', () => {
+    const expected = { ...event, voidedAt: LATER };
+
+    expect(findEvent(createTestRecords({ events: [expected] }), event.id)).toBe(expected);
+  });
+
+  it('finds the same id on another net in other records', () => {
+    const expected = { ...event, netId: '00000000-0000-4000-8000-0000000000ff' };
+
+    expect(findEvent(createTestRecords({ events: [expected] }), event.id)).toBe(expected);
+  });
+
+  it('returns undefined for records that lack the event', () => {
+    expect(findEvent(createTestRecords(), event.id)).toBeUndefined();
   });
 });
 
