@@ -3,6 +3,7 @@ import {
   type AuthorizationOptions,
 } from './createAuthorizedHttpClient';
 import { readBody, requireStatus } from './httpClient';
+import { readSyncPage } from './readSyncPage';
 import {
   zBatchResponse,
   zInvitation,
@@ -45,6 +46,8 @@ export function createApiClient(network: Network, options: AuthorizationOptions)
       requireStatus(204, http.put('/me/push-token', { pushToken })),
     getSyncPage: (since: string | undefined, limit: number) =>
       readBody(zSyncPage, http.get('/sync', { params: { since, limit } })),
+    getSlicedSyncPage: (since: string | undefined, limit: number) =>
+      readSyncPage(http.get('/sync', { params: { since, limit } })),
     sendOperation: (operation: Operation) =>
       readBody(operationResponseSchema, http.post('/outbox', operation)),
     sendBatch: (operations: readonly Operation[]) =>

@@ -24,17 +24,23 @@ async function receiveResponse(request: Promise<AxiosResponse>): Promise<AxiosRe
 }
 
 /** A captive portal also answers 200, so a reply counts only when its body matches `schema`. */
-export async function readBody<Body>(
+export function parseBody<Body>(
   schema: z.ZodType<Body>,
-  request: Promise<AxiosResponse>,
-): Promise<Body> {
-  const { status, data } = await receiveResponse(request);
+  { status, data }: { status: number; data: unknown },
+): Body {
   const body = schema.safeParse(data);
   if (!body.success) {
     const path = body.error.issues[0]?.path.join('.') ?? '';
     throw new ConnectionError(`status=${status} with an unexpected body at path="${path}"`);
   }
   return body.data;
+}
+
+export async function readBody<Body>(
+  schema: z.ZodType<Body>,
+  request: Promise<AxiosResponse>,
+): Promise<Body> {
+  return parseBody(schema, await receiveResponse(request));
 }
 
 /** For a reply with no body, where only the status tells the API from a captive portal. */

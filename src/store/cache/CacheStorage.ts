@@ -1,8 +1,11 @@
 import * as z from 'zod';
 
-import { EMPTY_RECORDS, type FarmRecords } from '../../domain/records/farmRecords';
+import {
+  EMPTY_RECORDS,
+  type FarmRecords,
+  type RecordChanges,
+} from '../../domain/records/farmRecords';
 import { countRows, listRowsWithoutEvents } from '../../domain/records/recordChanges';
-import type { SyncPage } from '../../generated/zod.gen';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { parseStoredValue } from '../parseStoredValue';
 import { throwStorageError } from '../StorageError';
@@ -69,12 +72,11 @@ export class CacheStorage {
     return recordsWithEvents;
   }
 
-  /** Stores a page's rows, and returns a manifest that includes them. It is not yet committed. */
-  async stagePage(manifest: Manifest, page: SyncPage): Promise<Manifest> {
-    const { events, ...otherRows } = page.records;
+  /** Stores pulled rows, and returns a manifest that includes them. It is not yet committed. */
+  async stageRows(manifest: Manifest, rows: RecordChanges): Promise<Manifest> {
+    const { events = [], ...otherRows } = rows;
     return {
       ...manifest,
-      cursor: page.cursor,
       recordChunks: await this.chunks.appendRows(manifest.recordChunks, otherRows),
       eventChunks: await this.chunks.appendRows(manifest.eventChunks, { events }),
     };

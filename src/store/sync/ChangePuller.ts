@@ -2,10 +2,14 @@ import { AdaptiveSize } from './AdaptiveSize';
 import type { SyncContext } from './SyncContext';
 import { pullProgressed } from './syncSlice';
 import { ApiError } from '../../api/errors';
-import { EMPTY_RECORDS, type FarmRecords } from '../../domain/records/farmRecords';
+import type { SlicedSyncPage } from '../../api/readSyncPage';
+import {
+  EMPTY_RECORDS,
+  type FarmRecords,
+  type RecordChanges,
+} from '../../domain/records/farmRecords';
 import { countRows } from '../../domain/records/recordChanges';
 import { RecordsBuilder } from '../../domain/records/RecordsBuilder';
-import type { SyncPage } from '../../generated/zod.gen';
 import { pullCompleted } from '../cache/cacheSlice';
 import { EMPTY_MANIFEST, type Manifest } from '../cache/CacheStorage';
 import { IdPool } from '../cache/IdPool';
@@ -68,21 +72,31 @@ export class ChangePuller {
   }
 
   /** A cursor that the server refuses would block every later pull, so the cache starts again. */
-  private async getPageOrReset(cursor: string | undefined, limit: number): Promise<SyncPage> {
+  private async getPageOrReset(cursor: string | undefined, limit: number): Promise<SlicedSyncPage> {
     const { api } = this.context;
     try {
-      return await api.getSyncPage(cursor, limit);
+      return await api.getSlicedSyncPage(cursor, limit);
     } catch (error) {
       if (!(error instanceof ApiError) || error.body.errorCode !== 'invalid_cursor') throw error;
-      return { ...(await api.getSyncPage(undefined, limit)), isCacheReset: true };
+      return { ...(await api.getSlicedSyncPage(undefined, limit)), isCacheReset: true };
     }
   }
 
-  private async stagePage(stagedPull: StagedPull, page: SyncPage): Promise<void> {
-    stagedPull.manifest = await this.context.cacheStorage.stagePage(stagedPull.manifest, page);
-    this.idPool.internEventIds(page.records.events);
-    stagedPull.builder.upsert(page.records);
-    stagedPull.rowCount += countRows(page.records);
+  /** Leaves `stagedPull` unchanged unless the whole page is valid and stored. */
+  private async stagePage(stagedPull: StagedPull, page: SlicedSyncPage): Promise<void> {
+    const slices: RecordChanges[] = [];
+    let { manifest } = stagedPull;
+    for (const slice of page.readSlices()) {
+      this.idPool.internEventIds(slice.events ?? []);
+      manifest = await this.context.cacheStorage.stageRows(manifest, slice);
+      slices.push(slice);
+    }
+
+    stagedPull.manifest = { ...manifest, cursor: page.cursor };
+    for (const slice of slices) {
+      stagedPull.builder.upsert(slice);
+      stagedPull.rowCount += countRows(slice);
+    }
   }
 
   private async commitPull(stagedPull: StagedPull, syncTime: SyncTime): Promise<void> {
