@@ -65,9 +65,12 @@ export class SimulatedNetwork implements Network {
         handlers.onMessage('{"type":"changed"}');
       }
     };
-    const unsubscribe = changeListeners.addListener(() => {
+    const sendNotification = () => {
       this.appProcess.setTimeout(deliverNotification, this.getLatencyMs(false));
-    });
+    };
+    const unsubscribe = changeListeners.addListener(sendNotification);
+    // As on both servers, this covers a change between the app's last pull and its subscription.
+    sendNotification();
     return { send: () => undefined, close: closeSocket };
   }
 
