@@ -1,7 +1,7 @@
 import type { Net } from '../../generated/zod.gen';
 import { toCalendarDate } from '../calendarDates';
 import { formatCsv, type CsvCell } from './formatCsv';
-import { escapePlaceholder } from '../import/cellText';
+import { escapeReservedText } from '../import/cellText';
 import { REGISTER_FIELDS, REGISTER_HEADINGS, type RegisterField } from '../import/registerFields';
 import { LOCATION_KIND_LABELS, STATUS_LABELS } from '../labels';
 import type { FarmRecords } from '../records/farmRecords';
@@ -39,7 +39,7 @@ function getFieldValues(net: Net, records: FarmRecords): Record<RegisterField, C
 }
 
 function formatCell(value: CsvCell): CsvCell {
-  if (typeof value === 'string') return escapePlaceholder(value);
+  if (typeof value === 'string') return escapeReservedText(value);
   // 1.234 is 1234 in much of Europe. With a fourth decimal, it has one reading.
   return /\.\d{3}$/.test(String(value)) ? value?.toFixed(4) : value;
 }

@@ -2,6 +2,7 @@ import { isExists } from 'date-fns';
 
 import type { CalendarDate } from '../../generated/zod.gen';
 import { isInSupportedRange } from '../timestamps';
+import { findMonthNumber, splitDateParts } from './dateParts';
 import { listDistinctValues, type Readings } from './notations';
 import type { CellResult } from './types';
 
@@ -9,55 +10,22 @@ export const DATE_ORDERS = ['day_first', 'month_first', 'year_first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DateReadings = Readings<DateOrder, CalendarDate>;
 
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
-const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* /;
-const TIME_PATTERN =
-  /(t|,? | at )\d\d?(:\d\d(:\d\d([.,]\d+)?)?|\.\d\d(\.\d\d)?) ?([ap]m)? ?(z|utc|gmt)?([+-]\d\d(:?\d\d)?)?$/;
-const ORDINAL_PATTERN = /(\d)(st|nd|rd|th)( of)?\b/;
-/** Spreadsheets count days from 30 December 1899. A fraction is the time of day. */
-const SERIAL_NUMBER_PATTERN = /^(\d{5})([.,]\d+)?$/;
-
 /** Two-digit years lie in 1970 to 2069, since the API takes no earlier date. */
 function expandYear(year: string): string {
   if (year.length !== 2) return year;
   return (Number(year) < 70 ? '20' : '19') + year;
 }
 
-function getMonthDigits(month: string): string {
-  const index = month.length < 3 ? -1 : MONTH_NAMES.findIndex((name) => name.startsWith(month));
-  return index === -1 ? month : String(index + 1);
-}
-
 /** Undefined unless the parts name a day that exists and that the API accepts. */
 function buildDate(yearText: string, monthText: string, day: string): CalendarDate | undefined {
   const year = expandYear(yearText);
-  const month = getMonthDigits(monthText);
+  const month = String(findMonthNumber(monthText) ?? monthText);
   const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   const isValid =
     /^\d{4}-\d\d-\d\d$/.test(date) &&
     isExists(Number(year), Number(month) - 1, Number(day)) &&
     isInSupportedRange(date);
   return isValid ? date : undefined;
-}
-
-/** The cell's numbers and month name, without a weekday or a time. */
-function splitDateParts(cell: string): string[] {
-  const serialNumber = SERIAL_NUMBER_PATTERN.exec(cell)?.[1];
-  const text = serialNumber
-    ? new Date(Date.UTC(1899, 11, 30 + Number(serialNumber))).toISOString()
-    : cell;
-  return (
-    text
-      .toLowerCase()
-      .replace(WEEKDAY_PATTERN, '')
-      .replace(TIME_PATTERN, '')
-      .replace(ORDINAL_PATTERN, '$1')
-      .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
-      .match(/\d+|[^\d\s,./'–-]+/g) ?? []
-  );
 }
 
 function createFixedReadings(date: CalendarDate | undefined): DateReadings {

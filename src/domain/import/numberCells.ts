@@ -1,3 +1,4 @@
+import { findMonthNumber, splitDateParts } from './dateParts';
 import { listDistinctValues, type Readings } from './notations';
 import type { CellResult } from './types';
 import { convertUnit, findUnit, INCH, type Unit } from './units';
@@ -52,6 +53,8 @@ export function parseNumberCell(cell: string, format: NumberFormat): CellResult<
   const { numberText, unitText } = splitQuantity(cell);
   const statedUnit = unitText || columnUnit;
   const unit = statedUnit ? findUnit(statedUnit) : targetUnit;
+  // Where dates have dots, Excel turns a typed 22.5 into "22.mai".
+  if (!unit && splitDateParts(cell).some(findMonthNumber)) return { errorCode: 'number_is_date' };
 
   const values = listDistinctValues(getNumberReadings(cell), decimalMarks);
   if (values.length > 1) return { errorCode: 'ambiguous_number' };

@@ -3,7 +3,13 @@ import type * as z from 'zod';
 import { zName, zNetCreatePayload, zTagUid } from '../../generated/zod.gen';
 import { convertCalendarDateToTimestamp } from '../calendarDates';
 import { isRandomTagUid } from '../tagUids';
-import { getCellText, isBlankCell, normalizeKeyword } from './cellText';
+import {
+  getCellText,
+  isBlankCell,
+  isFormulaError,
+  isScientificNumber,
+  normalizeKeyword,
+} from './cellText';
 import { parseDateCell, type DateOrder } from './dateCells';
 import { findBoolean, findIntervalDays, findLocationKind, findStatus } from './keywords';
 import { parseNumberCell, type DecimalMark } from './numberCells';
@@ -79,6 +85,7 @@ export function parseCell(cell: string, column: MappedColumn, context: CellConte
   if (intervalDays !== undefined) return { value: intervalDays };
   const isNeverDone = (isDate || field === 'initialTestResultKg') && NEVER_DONE_PATTERN.test(cell);
   if (isNeverDone || isBlankCell(cell)) return { value: undefined };
+  if (isFormulaError(cell)) return { errorCode: 'formula_error' };
 
   if (isDate) return parseDateField(cell, field, context);
   if (targetUnit) {
@@ -98,6 +105,7 @@ export function parseCell(cell: string, column: MappedColumn, context: CellConte
     case 'tagUid':
       return parseTagUid(cell);
     default:
+      if (isScientificNumber(cell)) return { errorCode: 'scientific_notation' };
       return checkLimits(getCellText(cell), field);
   }
 }

@@ -33,9 +33,9 @@ function countKnownHeadings(row: TableRow): number {
 
 /** The separator and row that give the most known headings or, failing that, the most cells. */
 function findHeader(text: string, separators: string[]) {
-  const opening = text.slice(0, HEADER_SEARCH_CHARACTER_COUNT);
+  const leadingText = text.slice(0, HEADER_SEARCH_CHARACTER_COUNT);
   const candidates = separators.flatMap((separator) =>
-    splitRows(opening, separator, HEADER_SEARCH_ROW_COUNT).rows.map((row, rowIndex) => ({
+    splitRows(leadingText, separator, HEADER_SEARCH_ROW_COUNT).rows.map((row, rowIndex) => ({
       separator,
       rowIndex,
       headingCount: countKnownHeadings(row),

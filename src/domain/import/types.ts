@@ -46,10 +46,13 @@ export type RegisterErrorCode =
   | 'unclosed_quote'
   | 'missing_code_column'
   // One cell
+  | 'formula_error'
+  | 'scientific_notation'
   | 'invalid_text'
   | 'text_too_long'
   | 'invalid_number'
   | 'ambiguous_number'
+  | 'number_is_date'
   | 'unknown_unit'
   | 'number_too_small'
   | 'number_too_large'
@@ -72,7 +75,7 @@ export type RegisterErrorCode =
   | 'cage_required'
   | 'warehouse_required';
 
-export interface CellError {
+interface CellError {
   errorCode: RegisterErrorCode;
   /** The API's limit that the value breaks. */
   limit?: number;

@@ -44,6 +44,10 @@ export function describeRegisterError(error: RegisterError): string {
       return `Row ${rowNumber} has a stray quotation mark ("). Remove it and choose the file again.`;
     case 'missing_code_column':
       return 'No column holds the codes of the nets.';
+    case 'formula_error':
+      return `${value} comes from a broken formula. Type the value in its place.`;
+    case 'scientific_notation':
+      return `The spreadsheet shortened this to ${value}. Format the column to show every digit, and save it again.`;
     case 'invalid_text':
       return 'This has a character that cannot be saved. Type it again.';
     case 'text_too_long':
@@ -52,6 +56,8 @@ export function describeRegisterError(error: RegisterError): string {
       return `${value} is not a number. Enter one number, or leave the cell empty.`;
     case 'ambiguous_number':
       return describeAmbiguousNumber(cell);
+    case 'number_is_date':
+      return `The spreadsheet turned this into the date ${value}. Format the cell as a number, and type it again.`;
     case 'unknown_unit':
       return `The unit of ${value} is not known. Use ${UNIT_CHOICES[dimension]}, in the cell or its heading.`;
     case 'number_too_small':

@@ -17,7 +17,8 @@ import { formatNetsCsv } from '../formatNetsCsv';
 
 const RUN_PARAMETERS = { seed: 20_270_108, numRuns: 200 };
 const EMPTY_ORGANISATION = mergeRecords(EMPTY_RECORDS, { members: [createTestMember()] });
-const SPECIAL_TEXTS = ['007', 'n/a', "'None", '-', '=1+1', "'=A1", '="7"', 'Total', 'Code', 'mm'];
+const ESCAPED_TEXTS = ['n/a', "'None", '-', '#REF!', '1.5E+11', '=1+1', "'=A1", '="7"'];
+const SPECIAL_TEXTS = [...ESCAPED_TEXTS, '007', 'Total', 'Code', 'mm'];
 const CHARACTERS = Array.from('aZ09 ,;|\t\n"\'=+-@.øÀ网🐟');
 
 function generateText() {

@@ -20,10 +20,23 @@ it.each([
   '23.09.2026 14.30',
   '9/23/2026 11:45:00 PM',
   '2026-09-23T00:00:00.000Z',
+  'onsdag 23. september 2026',
+  '23.09.2026 kl. 14.30.00',
+  'miércoles, 23 de septiembre de 2026',
+  '23-09-2026, 2:30 p. m.',
   '46288',
   '46288,75',
 ])('reads %j as 23 September 2026', (cell) => {
   expect(parseColumn('Purchase date', [cell]).nets[0]?.purchaseDate).toBe('2026-09-23');
+});
+
+it.each([
+  ['04.mai.26', '2026-05-04'],
+  ['21. des. 2025', '2025-12-21'],
+  ['15-ene-26', '2026-01-15'],
+  ['2 ago. 2026', '2026-08-02'],
+])('reads the Norwegian or Spanish month in %j', (cell, expected) => {
+  expect(parseColumn('Purchase date', [cell]).nets[0]?.purchaseDate).toBe(expected);
 });
 
 it.each(['31/02/2026', '2026-13-01', 'Sep-26', '2019', '0', '00/01/1900', '1/2/3', 'spring'])(

@@ -51,6 +51,8 @@ it.each([
   ['a repeated header', `${HEADER}\n${FIRST_ROW}\n${HEADER}\n${SECOND_ROW}`],
   ['a section title', `${HEADER}\n${FIRST_ROW}\nAshore,,,,,,\n${SECOND_ROW}`],
   ['a row of totals', `${TEXT}\nTotal,2,30.5,,,,`],
+  ['a row of averages in another language', `${TEXT}\nPromedio,2,"15,25",,,,`],
+  ['a summary below the table', `${TEXT}\n\nSummary\nDeployed,1,50%\nIn repair,1,50%`],
   ['notes below the table', `${TEXT}\n\nPage 1 of 1\nChecked by,Maren`],
   ['a code protected as a formula', TEXT.replace('0042', '="0042"')],
 ])('reads a file with %s', (_description, text) => {
@@ -73,6 +75,13 @@ it('lists the totals and notes that it skips', () => {
 
 it.each(['K-15', 'TOTAL-1'])('reads a last row with only the code %s as a net', (code) => {
   expect(listNetCodes(parseNetRegister(`${TEXT}\n${code},,,,,,`))).toContain(code);
+});
+
+it.each([
+  ['has a text value', 'Code,Depth,Site\nK-1,20,Værøy\nSpare,20,Værøy'],
+  ['is in a table of numbers', 'Code,Mesh,Depth\nK-1,18,20\nSpare,18,20'],
+])('reads a code with no digit as a net when its row %s', (_description, text) => {
+  expect(listNetCodes(parseNetRegister(text))).toEqual(['K-1', 'Spare']);
 });
 
 it('names the row and the column of each error', () => {

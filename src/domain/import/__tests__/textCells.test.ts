@@ -5,6 +5,7 @@ it.each([
   ['Site', '-'],
   ['Status', '?'],
   ['Depth', '#N/A'],
+  ['Site', '#I/T'],
   ['Test interval', 'n/a'],
   ['Last test', 'Never'],
   ['Test result', 'not tested'],
@@ -18,6 +19,8 @@ it.each([
   ['Location type', 'pen', { locationKind: 'cage' }],
   ['Archived', 'TRUE', { archived: true }],
   ['Tag UID', '04:a1:b2:c3', { tagUid: '04A1B2C3' }],
+  ['Location', '#12', { locationName: '#12' }],
+  ['Serial number', '4E12', { serialNumber: '4E12' }],
   ['Name', "'98 spare", { name: "'98 spare" }],
 ])('under %j, reads %j as %j', (heading, cell, expected) => {
   expect(parseColumn(heading, [cell]).nets).toMatchObject([expected]);
@@ -27,6 +30,9 @@ it.each([
   ['Name', 'text_too_long', ['x'.repeat(101)]],
   ['Site', 'text_too_long', ['x'.repeat(101)]],
   ['Name', 'invalid_text', ['Top\0']],
+  ['Site', 'formula_error', ['#REF!']],
+  ['Location', 'formula_error', ['#¿NOMBRE?']],
+  ['Serial number', 'scientific_notation', ['2,02601E+11']],
   ['Status', 'unknown_status', ['Spare']],
   ['Location type', 'unknown_location_kind', ['Boat']],
   ['Archived', 'invalid_boolean', ['Soon']],
