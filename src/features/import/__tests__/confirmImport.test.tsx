@@ -33,6 +33,16 @@ it('imports more nets than one slice holds', async () => {
   expect((await finishImport(farm)).nets.size).toBe(300);
 });
 
+it('leads on to tagging the imported nets', async () => {
+  const farm = await createFarm();
+  await openRegister(farm, REGISTER_TEXT);
+  await finishImport(farm);
+
+  await pressButton('Tag nets');
+
+  expect(await screen.findByText('2 nets left to tag')).toBeOnTheScreen();
+});
+
 it('lists every code as existing when the same file is chosen again', async () => {
   const farm = await createFarm();
   const phone = await openRegister(farm, REGISTER_TEXT);
@@ -88,12 +98,25 @@ it('finishes on a second try after the storage was full', async () => {
   expect(await screen.findByRole('heading', { name: '2 nets imported' })).toBeOnTheScreen();
 });
 
-it('asks before Back stops an import that is being saved', async () => {
-  const phone = await openRegister(await createFarm(), REGISTER_TEXT);
-  phone.storage.setItems = () => new Promise(() => undefined);
-  await confirmImport();
+describe('Back during an import', () => {
+  async function pressBackWhileSaving() {
+    const phone = await openRegister(await createFarm(), REGISTER_TEXT);
+    phone.storage.setItems = () => new Promise(() => undefined);
+    await confirmImport();
+    await pressButton('Back');
+  }
 
-  await pressButton('Back');
+  it('asks first', async () => {
+    await pressBackWhileSaving();
 
-  expect(await screen.findByRole('heading', { name: 'Stop the import?' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Stop the import?' })).toBeOnTheScreen();
+  });
+
+  it('leaves the screen after Stop', async () => {
+    await pressBackWhileSaving();
+
+    await pressButton('Stop');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
 });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { ColumnRow } from './ColumnRow';
-import { StepHeading, type StepProps } from './StepHeading';
-import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
-import { Banner, Button, OptionSheet, RowGroup, type Option } from '../../../components/ui';
+import type { StepProps } from './StepHeading';
+import { StepLayout } from './StepLayout';
+import { Banner, OptionSheet, RowGroup, type Option } from '../../../components/ui';
 import { formatCount } from '../../../domain/format';
 import { assignField } from '../../../domain/import/listColumns';
 import type { RegisterOptions } from '../../../domain/import/parseNetRegister';
@@ -43,21 +43,17 @@ function describeMapping(columns: RegisterColumn[]): string {
 }
 
 export function ColumnsStep(props: ColumnsStepProps) {
-  const { fileName, stepText, columns, hasHeader, onChange, onContinue } = props;
+  const { columns, hasHeader, onChange, ...stepProps } = props;
   const [openColumn, setOpenColumn] = useState<RegisterColumn>();
   const hasCode = columns.some(({ field }) => field === 'code');
 
   return (
-    <DetailScreenLayout
-      title="Import nets"
-      subtitle={fileName}
-      footer={<Button label="Continue" isLarge isDisabled={!hasCode} onPress={onContinue} />}
+    <StepLayout
+      {...stepProps}
+      title="Check the columns"
+      message={`${describeMapping(columns)} Tap a column to change it.`}
+      canContinue={hasCode}
     >
-      <StepHeading
-        stepText={stepText}
-        title="Check the columns"
-        message={`${describeMapping(columns)} Tap a column to change it.`}
-      />
       {!hasCode && (
         <Banner tone="warning" message="Choose the column that holds each net's code." />
       )}
@@ -87,6 +83,6 @@ export function ColumnsStep(props: ColumnsStepProps) {
           onClose={() => setOpenColumn(undefined)}
         />
       )}
-    </DetailScreenLayout>
+    </StepLayout>
   );
 }

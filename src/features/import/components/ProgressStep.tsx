@@ -4,7 +4,14 @@ import { View } from 'react-native';
 
 import { ProgressCard } from './ProgressCard';
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
-import { Banner, Button, ConfirmationSheet, EmptyView, ErrorView } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  ConfirmationSheet,
+  EmptyView,
+  ErrorView,
+  TwoColumnGrid,
+} from '../../../components/ui';
 import { formatCount } from '../../../domain/format';
 import type { ImportPlan } from '../../../domain/import/planImport';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -31,6 +38,8 @@ export function ProgressStep({ fileName, plan, importRun }: ProgressStepProps) {
   const savedCount = savedNetIds.length;
   const isSaved = !isBusy && errorMessage === undefined;
   const errorRowCount = countErrorRows(plan);
+  const hasUntaggedNets = plan.nets.some(({ net }) => net.tagUid === undefined && !net.archived);
+  const needsTags = isSaved && savedCount > rejectedCount && hasUntaggedNets;
 
   function renderState() {
     if (errorMessage !== undefined) {
@@ -48,31 +57,30 @@ export function ProgressStep({ fileName, plan, importRun }: ProgressStepProps) {
       return <EmptyView icon="cloud-upload-outline" title={title} message={message} />;
     }
     const title = `${formatCount(sentCount, 'net')} imported`;
-    const message = 'To link their tags, open Tag nets under More.';
+    const message = needsTags
+      ? 'Next, link a tag to each net. Until then, your crew can type its code.'
+      : 'The import is finished.';
     return <EmptyView icon="checkmark" title={title} message={message} />;
   }
 
-  const footer =
-    errorMessage === undefined ? (
-      <Button
-        label="View nets"
-        isLarge
-        isDisabled={isBusy}
-        onPress={() => navigation.popTo('Tabs', { screen: 'NetList', params: { filter: {} } })}
-      />
+  function renderFooter() {
+    if (errorMessage !== undefined) {
+      return <Button label="Try again" isLarge onPress={() => importRun.run(plan.nets)} />;
+    }
+    const showNets = () => navigation.popTo('Tabs', { screen: 'NetList', params: { filter: {} } });
+    return needsTags ? (
+      <TwoColumnGrid>
+        <Button label="View nets" variant="secondary" isLarge onPress={showNets} />
+        <Button label="Tag nets" isLarge onPress={() => navigation.popTo('TagNets')} />
+      </TwoColumnGrid>
     ) : (
-      <Button label="Try again" isLarge onPress={() => importRun.run(plan.nets)} />
+      <Button label="View nets" isLarge isDisabled={isBusy} onPress={showNets} />
     );
+  }
 
   return (
-    <DetailScreenLayout title="Import nets" subtitle={fileName} footer={footer}>
+    <DetailScreenLayout title="Import nets" subtitle={fileName} footer={renderFooter()}>
       <View aria-live="polite">{renderState()}</View>
-      {/* Fewer nets than planned are saved when a sync brings some of their codes meanwhile. */}
-      <ProgressCard
-        savedCount={savedCount}
-        sentCount={sentCount}
-        total={isSaved ? savedCount : plan.nets.length}
-      />
       {rejectedCount > 0 && (
         <Banner
           tone="danger"
@@ -87,6 +95,12 @@ export function ProgressStep({ fileName, plan, importRun }: ProgressStepProps) {
           message="Fix the errors in your spreadsheet and import it again."
         />
       )}
+      {/* Fewer nets than planned are saved when a sync brings some of their codes meanwhile. */}
+      <ProgressCard
+        savedCount={savedCount}
+        sentCount={sentCount}
+        total={isSaved ? savedCount : plan.nets.length}
+      />
       {blockedAction && isBusy && (
         <ConfirmationSheet
           title="Stop the import?"
@@ -94,7 +108,10 @@ export function ProgressStep({ fileName, plan, importRun }: ProgressStepProps) {
           confirmLabel="Stop"
           cancelLabel="Keep importing"
           isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onConfirm={() => {
+            setBlockedAction(undefined);
+            navigation.dispatch(blockedAction);
+          }}
           onClose={() => setBlockedAction(undefined)}
         />
       )}

@@ -1,9 +1,8 @@
 import { DateOrderCard } from './DateOrderCard';
 import { DefaultsCard } from './DefaultsCard';
 import { StatusWordsCard } from './StatusWordsCard';
-import { StepHeading, type StepProps } from './StepHeading';
-import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
-import { Button } from '../../../components/ui';
+import type { StepProps } from './StepHeading';
+import { StepLayout } from './StepLayout';
 import type { ImportChoices } from '../useImportChoices';
 
 interface QuestionsStepProps extends StepProps {
@@ -11,19 +10,15 @@ interface QuestionsStepProps extends StepProps {
   onContinue: () => void;
 }
 
-export function QuestionsStep({ fileName, stepText, choices, onContinue }: QuestionsStepProps) {
+export function QuestionsStep({ choices, ...stepProps }: QuestionsStepProps) {
   const { register, options, isAnswered, changeOptions } = choices;
   return (
-    <DetailScreenLayout
-      title="Import nets"
-      subtitle={fileName}
-      footer={<Button label="Continue" isLarge isDisabled={!isAnswered} onPress={onContinue} />}
+    <StepLayout
+      {...stepProps}
+      title="Fill in the gaps"
+      message="Answer each of these to continue."
+      canContinue={isAnswered}
     >
-      <StepHeading
-        stepText={stepText}
-        title="Fill in the gaps"
-        message="Answer each of these to continue."
-      />
       {register.ambiguousDate && (
         <DateOrderCard
           ambiguousDate={register.ambiguousDate}
@@ -46,6 +41,6 @@ export function QuestionsStep({ fileName, stepText, choices, onContinue }: Quest
           onChange={choices.changeDefaults}
         />
       )}
-    </DetailScreenLayout>
+    </StepLayout>
   );
 }
