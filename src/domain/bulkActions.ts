@@ -17,7 +17,7 @@ export type BulkRequest =
 
 export type BulkAction = BulkRequest['action'];
 
-// Wash follows the quick action, so that a net in repair never becomes clean as part of a pile.
+// Wash follows the quick action, so that a net in repair never becomes clean in a bulk action.
 const BULK_ACTION_RULES = {
   move: LOGGED_EVENT_RULES.move,
   store: QUICK_ACTION_RULES.move_to_storage,

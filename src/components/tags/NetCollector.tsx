@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { NetCodeInput } from './NetCodeInput';
 import { ScanLogBanner } from './ScanLogBanner';
@@ -7,6 +7,7 @@ import { useFindNet } from './useFindNet';
 import { useScanLog } from './useScanLog';
 import { useTagSession } from './useTagSession';
 import type { Net } from '../../generated/zod.gen';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useServices } from '../hooks/useServices';
 import { Banner } from '../ui';
 
@@ -21,7 +22,7 @@ interface NetCollectorProps {
   onAdd: (net: Net) => void;
 }
 
-/** Takes one net after another, by tag or by code, and logs one scan for each. */
+/** Takes one net after another, by tag or by code, and logs a scan for each that it adds. */
 export function NetCollector({
   collectedNetIds,
   describeAddedNet,
@@ -31,16 +32,16 @@ export function NetCollector({
   const { haptics } = useServices();
   const { findByTagUid } = useFindNet();
   const scanLog = useScanLog();
-  const loggedNetIdsRef = useRef(new Set<string>());
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [outcome, setOutcome] = useState<ReadOutcome>();
 
   function collectNet(net: Net) {
     const isRepeat = collectedNetIds.includes(net.id);
     haptics.playFeedback(isRepeat ? 'warning' : 'success');
     setOutcome({ kind: isRepeat ? 'repeated' : 'added', net });
-    if (!isRepeat) onAdd(net);
-    if (!loggedNetIdsRef.current.has(net.id)) scanLog.logScan(net.id);
-    loggedNetIdsRef.current.add(net.id);
+    if (isRepeat) return;
+    onAdd(net);
+    scanLog.logScan(net.id);
   }
 
   function collectTag(tagUid: string) {
@@ -74,7 +75,8 @@ export function NetCollector({
 
   return (
     <>
-      <ScanTarget session={session} isCompact />
+      {/* A small phone has room for only one of the target and the field above the keyboard. */}
+      {!isKeyboardVisible && <ScanTarget session={session} isCompact />}
       {renderOutcome()}
       <ScanLogBanner scanLog={scanLog} />
       <NetCodeInput submitLabel="Add" onNet={collectNet} />

@@ -14,7 +14,7 @@ const RESERVED_HEIGHT = 580;
 
 interface ScanTargetProps {
   session: TagSession;
-  /** A single row, for screens that also list what was scanned. */
+  /** A single row, which leaves room for a list or the keyboard. */
   isCompact?: boolean;
 }
 

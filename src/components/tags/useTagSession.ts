@@ -83,11 +83,16 @@ export function useTagSession({
     });
   }, [checkAvailability, isContinuous, prompt, shouldRead, tagReader]);
 
+  async function openSettingsIfDisabled() {
+    // Android's quick settings can have switched NFC on since the last check.
+    if ((await tagReader.getAvailability()) === 'disabled') await tagReader.openSettings();
+  }
+
   function startReading() {
     Keyboard.dismiss();
     setState('reading');
     if (availability === 'disabled') {
-      tagReader.openSettings().then(checkAvailability, checkAvailability);
+      openSettingsIfDisabled().then(checkAvailability, checkAvailability);
     }
   }
 

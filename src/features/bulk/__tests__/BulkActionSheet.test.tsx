@@ -94,6 +94,23 @@ it('cannot be confirmed when no net can take the action', async () => {
   expect(screen.getByRole('button', { name: 'Wash 0 nets' })).toBeDisabled();
 });
 
+it('asks for no status when no net can be taken out', async () => {
+  await scanNetsAs('logistics', ['clean']);
+
+  await pressButton('Take out');
+
+  expect(screen.getByText('Not in storage.')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+it('names the nets in the order of their codes', async () => {
+  await scanNetsAs('workshop', ['dirty', 'dirty']);
+
+  await pressButton('Wash');
+
+  expect(screen.getByText('N-001, N-002')).toBeOnTheScreen();
+});
+
 it('keeps the selection when the action cannot be stored', async () => {
   const { phone } = await scanNetsAs('workshop', ['dirty', 'dirty']);
   await pressButton('Wash');

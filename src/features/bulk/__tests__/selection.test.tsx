@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { renderAppAs } from '../../../../tests/support/renderApp';
@@ -52,6 +53,15 @@ describe('Scan many', () => {
     expect(await screen.findByRole('button', { name: /^N-002, Clean/ })).toBeOnTheScreen();
   });
 
+  it('hides the scan target while the keyboard is open', async () => {
+    await scanFirstNet();
+    await screen.findByText('Ready to scan');
+
+    act(() => DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 500 } }));
+
+    await waitFor(() => expect(screen.queryByText('Ready to scan')).toBeNull());
+  });
+
   it('ignores a repeat', async () => {
     const { firstNet, phone } = await scanFirstNet();
 
@@ -70,6 +80,15 @@ describe('Scan many', () => {
     await presentTag(phone, secondNet.tagUid);
     await waitFor(async () => expect(await pullNetEvents(farm, secondNet, 'scan')).toHaveLength(1));
     expect(await pullNetEvents(farm, firstNet, 'scan')).toHaveLength(1);
+  });
+
+  it('logs another scan for a net that is read again after leaving the selection', async () => {
+    const { farm, firstNet, phone } = await scanFirstNet();
+    await pressButton('Remove N-001');
+
+    await presentTag(phone, firstNet.tagUid);
+
+    await waitFor(async () => expect(await pullNetEvents(farm, firstNet, 'scan')).toHaveLength(2));
   });
 
   it('reports an unknown tag and keeps reading', async () => {

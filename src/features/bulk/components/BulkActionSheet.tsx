@@ -17,6 +17,7 @@ import {
 } from '../../../domain/bulkActions';
 import { formatCount } from '../../../domain/format';
 import { STATUS_LABELS } from '../../../domain/labels';
+import { sortNaturally } from '../../../domain/naturalSort';
 import type { Net } from '../../../generated/zod.gen';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { enqueueOperations } from '../../../store/outbox/outboxThunks';
@@ -55,11 +56,10 @@ export function BulkActionSheet({ action, nets, onSaved, onClose }: BulkActionSh
 
   const destination = locations.find(({ id }) => id === toLocationId);
   const request = buildRequest(action, destination?.id, toStatus);
-  const plan = useMemo(
-    () => planBulkAction(nets, action, destination),
-    [action, destination, nets],
-  );
+  const sortedNets = useMemo(() => sortNaturally(nets, ({ code }) => code), [nets]);
+  const plan = planBulkAction(sortedNets, action, destination);
   const { eligibleNets } = plan;
+  const hasEligibleNets = eligibleNets.length > 0;
   const { label, pastParticiple, icon } = BULK_ACTION_DISPLAYS[action];
   const countText = formatCount(eligibleNets.length, 'net');
 
@@ -74,13 +74,14 @@ export function BulkActionSheet({ action, nets, onSaved, onClose }: BulkActionSh
     <ConfirmationSheet
       title={`${label} nets`}
       confirmLabel={`${label} ${countText}`}
-      isConfirmDisabled={!request || eligibleNets.length === 0}
+      isConfirmDisabled={!request || !hasEligibleNets}
       isBusy={save.isBusy}
       errorMessage={save.errorMessage}
       onConfirm={save.run}
       onClose={onClose}
     >
-      {(action === 'move' || action === 'store') && (
+      {/* Move keeps its input, because another destination can make nets eligible. */}
+      {(action === 'move' || (action === 'store' && hasEligibleNets)) && (
         <LocationInput
           label={action === 'store' ? 'Warehouse' : 'Move to'}
           // A clean net can be at any kind of location.
@@ -90,7 +91,7 @@ export function BulkActionSheet({ action, nets, onSaved, onClose }: BulkActionSh
           onChange={setToLocationId}
         />
       )}
-      {action === 'take_out' && (
+      {action === 'take_out' && hasEligibleNets && (
         <InputGroup label="Are they clean or dirty?">
           <TwoColumnGrid>
             {TAKE_OUT_STATUSES.map((status) => (

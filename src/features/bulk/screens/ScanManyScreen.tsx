@@ -58,6 +58,8 @@ export function ScanManyScreen({ navigation, route }: ScreenProps<'ScanMany'>) {
   return (
     <DetailScreenLayout
       title={isFromList ? 'Selected nets' : 'Scan many'}
+      // The keyboard and the iOS NFC sheet can cover the count above the list.
+      subtitle={nets.length > 0 ? formatCount(nets.length, 'net') : undefined}
       isScrollable={false}
       footer={nets.length > 0 && <BulkActionBar actions={actions} onPress={chooseAction} />}
     >

@@ -121,3 +121,20 @@ it('keeps its net when an earlier one arrives by sync', async () => {
   await screen.findByText('3 nets left to tag');
   expect(screen.getByText('N-001')).toBeOnTheScreen();
 });
+
+it('lists only the nets with no tag under Find net, with their locations', async () => {
+  await openTagNets();
+
+  await pressButton('Find net');
+
+  expect(screen.getAllByRole('radio', { name: /Cage 1 · Frøya$/ })).toHaveLength(2);
+});
+
+it('offers the import to a farm with no nets', async () => {
+  await renderAppAs(await createFarm(), 'manager');
+  await openFromMore('Tag nets');
+
+  await pressButton('Import nets');
+
+  expect(await screen.findByRole('button', { name: 'Choose a CSV file' })).toBeOnTheScreen();
+});

@@ -77,7 +77,7 @@ describe('tag first', () => {
     await presentTag(phone, BLANK_TAG_UID);
     await chooseNetToLink('N-002');
 
-    await pressButton('Cancel');
+    await pressButton('Close');
 
     await pressButton('Scan another tag');
     await presentTag(phone, taggedNet.tagUid);

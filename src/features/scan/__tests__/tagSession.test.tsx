@@ -72,6 +72,18 @@ describe('with no system sheet', () => {
     await waitUntilReading(reader);
   });
 
+  it('does not open the setting when NFC was turned on in the quick settings', async () => {
+    const { reader } = await openScan({ hasSystemSheet: false, availability: 'disabled' });
+    await screen.findByText('NFC is off');
+    const openSettings = jest.spyOn(reader, 'openSettings');
+    reader.availability = 'available';
+
+    await pressButton(/^NFC is off/);
+
+    await waitUntilReading(reader);
+    expect(openSettings).not.toHaveBeenCalled();
+  });
+
   it('checks availability again on foreground', async () => {
     const { phone, reader } = await openScan({ hasSystemSheet: false, availability: 'disabled' });
     await screen.findByText('NFC is off');
@@ -130,9 +142,12 @@ describe('with a system sheet', () => {
   });
 });
 
-it('shows a message and the code field on a phone with no NFC', async () => {
-  await openScan({ availability: 'unsupported' });
+it.each([
+  ['unsupported', 'This phone has no NFC'],
+  ['disabled', 'NFC is off'],
+] as const)('shows a message and the code field when NFC is %s', async (availability, expected) => {
+  await openScan({ availability });
 
-  expect(await screen.findByText('This phone has no NFC')).toBeVisible();
+  expect(await screen.findByText(expected)).toBeVisible();
   expect(screen.getByLabelText('Net code')).toBeVisible();
 });

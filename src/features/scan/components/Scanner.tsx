@@ -3,8 +3,9 @@ import { Keyboard } from 'react-native';
 
 import { LinkFailureBanner } from './LinkFailureBanner';
 import { NetPickerSheet } from './NetPickerSheet';
-import { ReplaceTagSheet } from './ReplaceTagSheet';
+import { ReplaceTagFooter } from './ReplaceTagConfirmation';
 import { UnknownTagCard } from './UnknownTagCard';
+import { useIsKeyboardVisible } from '../../../components/hooks/useIsKeyboardVisible';
 import { useServices } from '../../../components/hooks/useServices';
 import { NetCodeInput } from '../../../components/tags/NetCodeInput';
 import { ScanTarget } from '../../../components/tags/ScanTarget';
@@ -24,10 +25,12 @@ export function Scanner({ onScan }: { onScan: (netId: string) => void }) {
   const { haptics } = useServices();
   const { member, isManager } = useSession();
   const { findByTagUid } = useFindNet();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [unmatchedTagUid, setUnmatchedTagUid] = useState<string>();
   const [isPickingNet, setIsPickingNet] = useState(false);
   const linker = useTagLinker(() => setUnmatchedTagUid(undefined));
-  const isSheetOpen = isPickingNet || linker.replacement !== undefined;
+  const netToRetag = linker.replacement?.net;
+  const isSheetOpen = isPickingNet || netToRetag !== undefined;
 
   // The Net form or a sync can link the tag after it was read.
   const netIdsByTagUid = useAppSelector((state) => selectRecords(state).netIdsByTagUid);
@@ -56,7 +59,13 @@ export function Scanner({ onScan }: { onScan: (netId: string) => void }) {
     }
   }
 
+  function closePicker() {
+    setIsPickingNet(false);
+    linker.clearRequest();
+  }
+
   function linkToNet(net: Net) {
+    Keyboard.dismiss();
     if (isTagUnknown) linker.requestLink({ net, tagUid: unmatchedTagUid });
     else navigation.navigate('LinkTag', { netId: net.id });
   }
@@ -80,7 +89,7 @@ export function Scanner({ onScan }: { onScan: (netId: string) => void }) {
           }}
         />
       ) : (
-        <ScanTarget session={session} />
+        <ScanTarget session={session} isCompact={isKeyboardVisible} />
       )}
       <NetCodeInput submitLabel="Open" onNet={openNet} />
       {!isTagUnknown && listBulkActions(member.role).length > 0 && (
@@ -100,9 +109,12 @@ export function Scanner({ onScan }: { onScan: (netId: string) => void }) {
         </RowGroup>
       )}
       {isSheetOpen && (
-        <NetPickerSheet onSelect={linkToNet} onClose={() => setIsPickingNet(false)}>
-          {linker.replacement && <ReplaceTagSheet net={linker.replacement.net} linker={linker} />}
-        </NetPickerSheet>
+        <NetPickerSheet
+          selectedNetId={netToRetag?.id}
+          footer={netToRetag && <ReplaceTagFooter net={netToRetag} linker={linker} />}
+          onSelect={linkToNet}
+          onClose={closePicker}
+        />
       )}
     </>
   );

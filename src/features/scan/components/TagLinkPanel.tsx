@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { LinkFailureBanner } from './LinkFailureBanner';
-import { ReplaceTagSheet } from './ReplaceTagSheet';
+import { ReplaceTagSheet } from './ReplaceTagConfirmation';
 import { useNetLocation } from '../../../components/nets/useNetLocation';
 import { ScanTarget } from '../../../components/tags/ScanTarget';
 import { useTagSession } from '../../../components/tags/useTagSession';
