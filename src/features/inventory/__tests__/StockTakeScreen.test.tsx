@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { renderAppAs } from '../../../../tests/support/renderApp';
@@ -83,6 +83,25 @@ it('names a net that cannot move, with its reason', async () => {
   expect(screen.getByRole('alert', { name: /Deployed\. Recover first/ })).toHaveTextContent(
     /N-004/,
   );
+});
+
+it('names the missing nets before it finishes', async () => {
+  const { phone, storedNet } = await startStockTake();
+  await presentTag(phone, storedNet.tagUid);
+
+  await pressButton('Finish stock-take');
+
+  expect(screen.getByRole('alert', { name: /1 missing net/ })).toHaveTextContent(/N-002/);
+});
+
+it('keeps the scans while the app is in the background', async () => {
+  const { phone, storedNet } = await startStockTake();
+  await presentTag(phone, storedNet.tagUid);
+
+  act(() => phone.appLifecycle.setForeground(false));
+  act(() => phone.appLifecycle.setForeground(true));
+
+  expect(await screen.findByRole('tab', { name: 'Found: 1' })).toBeOnTheScreen();
 });
 
 it('removes a net that was scanned by mistake', async () => {

@@ -1,8 +1,8 @@
 import { InventoryList } from './InventoryList';
 import { LOCATION_KIND_ICONS } from '../../../components/icons';
 import { LinkRow, RowGroup, SectionHeading } from '../../../components/ui';
-import { formatCount } from '../../../domain/format';
 import type { InventoryEntry } from '../../../domain/inventory';
+import { formatNetCount } from '../formatNetCount';
 
 export function StockTakeLocationList({ onSelect }: { onSelect: (locationId: string) => void }) {
   function renderEntry({ site, location, netCount }: InventoryEntry) {
@@ -11,7 +11,7 @@ export function StockTakeLocationList({ onSelect }: { onSelect: (locationId: str
       <RowGroup>
         <LinkRow
           title={location.name}
-          subtitle={`${netCount === 0 ? 'No nets' : formatCount(netCount, 'net')} recorded`}
+          subtitle={`${formatNetCount(netCount)} recorded`}
           icon={LOCATION_KIND_ICONS[location.kind]}
           onPress={() => onSelect(location.id)}
         />

@@ -56,7 +56,7 @@ export function StockTakeRun({ location }: { location: SiteLocation }) {
   function closeFinishedRun() {
     isFinishedRef.current = true;
     setIsFinishing(false);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

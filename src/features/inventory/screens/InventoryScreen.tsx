@@ -1,13 +1,15 @@
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import type { HeaderAction } from '../../../components/ui';
 import { formatCount } from '../../../domain/format';
-import type { NetFilter } from '../../../domain/netFilter';
+import type { InventoryEntry } from '../../../domain/inventory';
 import { canLogEvent } from '../../../domain/transitions';
+import type { NetStatus } from '../../../generated/zod.gen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector, useSession } from '../../../store/hooks';
 import { selectNets, selectSites } from '../../../store/selectors';
-import { InventoryCard } from '../components/InventoryCard';
 import { InventoryList } from '../components/InventoryList';
+import { LocationInventoryCard } from '../components/LocationInventoryCard';
+import { SiteInventoryCard } from '../components/SiteInventoryCard';
 
 export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
   const { member } = useSession();
@@ -20,8 +22,17 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
     onPress: () => navigation.navigate('StockTake'),
   };
 
-  function openNets(filter: NetFilter) {
-    navigation.popTo('Tabs', { screen: 'NetList', params: { filter } });
+  function renderEntry(entry: InventoryEntry) {
+    const { site, location } = entry;
+    function openNets(status?: NetStatus) {
+      const filter = { siteId: site.id, locationId: location?.id, status };
+      navigation.popTo('Tabs', { screen: 'NetList', params: { filter } });
+    }
+    return location ? (
+      <LocationInventoryCard location={location} entry={entry} onOpenNets={openNets} />
+    ) : (
+      <SiteInventoryCard entry={entry} onOpenNets={openNets} />
+    );
   }
 
   return (
@@ -31,9 +42,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
       headerActions={canLogEvent(member.role, 'move') ? [stockTakeAction] : []}
       isScrollable={false}
     >
-      <InventoryList
-        renderEntry={(entry) => <InventoryCard entry={entry} onOpenNets={openNets} />}
-      />
+      <InventoryList renderEntry={renderEntry} />
     </DetailScreenLayout>
   );
 }
