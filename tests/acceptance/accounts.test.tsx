@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ApiCaller } from '../../dev/seed/ApiCaller';
 import {
@@ -7,7 +7,9 @@ import {
   submitInvitationCode,
   submitRegistration,
   submitSignIn,
+  updateMember,
 } from '../support/accountActions';
+import { setUpFarmFactory } from '../support/farmFixture';
 import { createPhone, renderApp, renderAppAs } from '../support/renderApp';
 import { startGoServer, type TestServer } from '../support/servers';
 import { createAccountFields, createTestFarm } from '../support/testFarm';
@@ -71,20 +73,38 @@ it('takes a password reset from Sign-in to Home, and the new password works', as
   expect(actual.status).toBe(200);
 });
 
-it('signs a deactivated member out without a touch, and refuses their next sign-in', async () => {
+it('signs a deactivated member out without a touch', async () => {
   const farm = await createTestFarm(server);
-  const { diver } = farm.members;
   await renderAppAs(farm, 'diver');
 
-  await farm.sendOperations('manager', [
-    { op: 'member.update', payload: { id: diver.id, active: false } },
-  ]);
-  await screen.findByText('Any unsent work is kept on this phone.');
-  await submitSignIn(diver);
+  await updateMember(farm, 'diver', { active: false });
 
-  await waitFor(() =>
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'This account has been deactivated. Ask your site manager.',
-    ),
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it("refuses a deactivated member's sign-in with an inline message", async () => {
+  const farm = await createTestFarm(server);
+  await updateMember(farm, 'diver', { active: false });
+  renderApp(createPhone(server));
+
+  await submitSignIn(farm.members.diver);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'This account has been deactivated. Ask your site manager.',
   );
+});
+
+describe('on a server that takes one organisation', () => {
+  const createFarm = setUpFarmFactory(() =>
+    startGoServer({ env: { ALLOW_NEW_ORGANISATIONS: 'false' } }),
+  );
+
+  it('tells a second new account to ask for an invitation', async () => {
+    const farm = await createFarm();
+    renderApp(createPhone(farm.server));
+
+    await submitRegistration(farm.server, createAccountFields('diver'));
+
+    expect(await screen.findByText(/^New accounts are by invitation only/)).toBeOnTheScreen();
+  });
 });

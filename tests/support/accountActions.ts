@@ -1,8 +1,37 @@
+import { waitFor } from '@testing-library/react-native';
+
 import type { TestServer } from './servers';
+import type { TestFarm } from './testFarm';
 import { chooseOption, pressButton, typeText } from './userActions';
 import type { AccountFields } from '../../dev/seed/accountFlows';
+import type { MemberUpdatePayload, Role } from '../../src/generated/zod.gen';
 
-// Each action but submitInvitation starts on the Sign-in screen.
+type MemberChanges = Omit<MemberUpdatePayload, 'id'>;
+
+/** Changes the farm's member with `role` through the API, as a manager on another phone does. */
+export function updateMember(farm: TestFarm, role: Role, changes: MemberChanges): Promise<void> {
+  const payload = { id: farm.members[role].id, ...changes };
+  return farm.sendOperations('manager', [{ op: 'member.update', payload }]);
+}
+
+/** Promotes another member first, because the last manager cannot be demoted. */
+export async function demoteManager(farm: TestFarm): Promise<void> {
+  await updateMember(farm, 'workshop', { role: 'manager' });
+  await updateMember(farm, 'manager', { role: 'logistics' });
+}
+
+export async function expectServerMember(
+  farm: TestFarm,
+  role: Role,
+  expected: MemberChanges,
+): Promise<void> {
+  await waitFor(async () => {
+    const { members } = await farm.pullRecords();
+    expect(members.get(farm.members[role].id)).toMatchObject(expected);
+  });
+}
+
+// Each action below but submitInvitation starts on the Sign-in screen.
 
 export async function submitSignIn(account: Omit<AccountFields, 'name'>): Promise<void> {
   await typeText('Email', account.email);

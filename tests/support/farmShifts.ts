@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { waitFor } from '@testing-library/react-native';
+
 import type { TestFarm } from './testFarm';
 import type { ClockPayload, Role, Shift } from '../../src/generated/zod.gen';
 
@@ -27,4 +29,9 @@ export async function createFarmShift(
 /** The shifts that the server sends to `role`. */
 export async function pullShifts(farm: TestFarm, role: Role = 'manager'): Promise<Shift[]> {
   return [...(await farm.pullRecords(role)).shifts.values()];
+}
+
+/** Waits until the server has exactly one shift, which matches `expected`. */
+export async function expectServerShift(farm: TestFarm, expected: Partial<Shift>): Promise<void> {
+  await waitFor(async () => expect(await pullShifts(farm)).toMatchObject([expected]));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
 import type { TestFarm } from './testFarm';
@@ -28,4 +29,9 @@ export async function createFarmTask(
 
 export async function pullTasks(farm: TestFarm): Promise<Task[]> {
   return [...(await farm.pullRecords()).tasks.values()];
+}
+
+/** Waits until the server has exactly one task, which matches `expected`. */
+export async function expectServerTask(farm: TestFarm, expected: Partial<Task>): Promise<void> {
+  await waitFor(async () => expect(await pullTasks(farm)).toMatchObject([expected]));
 }

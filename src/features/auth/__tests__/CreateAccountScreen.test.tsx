@@ -51,10 +51,12 @@ it('keeps the typed name when the email is corrected', async () => {
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Maren Holm');
 });
 
-it('offers an invited person the way to join', async () => {
+it('passes the typed email on when an invited person chooses to join instead', async () => {
   await pressButton('Create account');
+  await typeText('Email', 'dag@example.no');
 
   await pressButton('I have an invitation');
 
-  expect(await screen.findByLabelText('Invitation code')).toBeOnTheScreen();
+  await screen.findByLabelText('Invitation code');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('dag@example.no');
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { submitSignIn } from '../../../../tests/support/accountActions';
+import { submitSignIn, updateMember } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { createPhone, renderApp, renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
@@ -55,9 +55,7 @@ it('says when there is no connection', async () => {
 
 it('tells a deactivated member why they cannot sign in', async () => {
   const { farm, diver } = await openSignIn();
-  await farm.sendOperations('manager', [
-    { op: 'member.update', payload: { id: diver.id, active: false } },
-  ]);
+  await updateMember(farm, 'diver', { active: false });
 
   await submitSignIn(diver);
 
@@ -68,8 +66,7 @@ it('tells a member who is deactivated while signed in why the session ended', as
   const farm = await createFarm();
   await renderAppAs(farm, 'diver');
 
-  const payload = { id: farm.members.diver.id, active: false };
-  await farm.sendOperations('manager', [{ op: 'member.update', payload }]);
+  await updateMember(farm, 'diver', { active: false });
 
   expect(await screen.findByText(/^This account has been deactivated/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

@@ -23,7 +23,7 @@ export function CodeSentCard({ email, onChangeEmail }: CodeSentCardProps) {
     <Card>
       <ThemedText color="textSecondary">
         Enter the code sent to <ThemedText font="bodyBold">{email}</ThemedText>. It lasts 15
-        minutes.
+        minutes. If it does not arrive, check your spam folder.
       </ThemedText>
       {resend.errorMessage !== undefined && <Banner tone="danger" message={resend.errorMessage} />}
       <View style={styles.actions}>

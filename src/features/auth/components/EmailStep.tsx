@@ -1,27 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { OWN_EMAIL_INPUT_PROPS } from '../../../components/form/accountInputProps';
 import { FormInput } from '../../../components/form/FormInput';
 import { FormScreenLayout } from '../../../components/form/FormScreenLayout';
 import { useFormSubmit } from '../../../components/form/useFormSubmit';
-import { Button } from '../../../components/ui';
+import { Banner, Button, ThemedText } from '../../../components/ui';
 import { useAppDispatch } from '../../../store/hooks';
 import { requestEmailCode } from '../../../store/session/accountThunks';
 import { emailSchema } from '../authSchemas';
 
-interface EmailStepProps {
+export interface EmailStepProps {
   title: string;
-  defaultEmail: string;
+  introduction: string;
+  defaultEmail?: string;
+  /** Offers to join with an invitation instead. It receives the email typed so far. */
+  onJoin?: (email: string) => void;
   /** Called once `email` has a code. */
   onComplete: (email: string) => void;
-  /** Shown above the field. */
-  children: ReactNode;
 }
 
-/** The first step of creating an account and of resetting a password. */
-export function EmailStep({ title, defaultEmail, onComplete, children }: EmailStepProps) {
+export function EmailStep({
+  title,
+  introduction,
+  defaultEmail = '',
+  onJoin,
+  onComplete,
+}: EmailStepProps) {
   const dispatch = useAppDispatch();
   const form = useForm({
     resolver: zodResolver(emailSchema),
@@ -41,7 +46,14 @@ export function EmailStep({ title, defaultEmail, onComplete, children }: EmailSt
         onComplete(email);
       }}
     >
-      {children}
+      {onJoin && (
+        <Banner
+          tone="info"
+          message="If your farm already uses Netloft, ask a site manager to invite you instead."
+          action={{ label: 'I have an invitation', onPress: () => onJoin(form.getValues('email')) }}
+        />
+      )}
+      <ThemedText color="textSecondary">{introduction}</ThemedText>
       <FormInput
         {...OWN_EMAIL_INPUT_PROPS}
         control={form.control}

@@ -6,44 +6,28 @@ import {
   NEW_PASSWORD_INPUT_PROPS,
 } from '../../../components/form/accountInputProps';
 import { FormInput } from '../../../components/form/FormInput';
-import { FormScreenLayout } from '../../../components/form/FormScreenLayout';
-import { ThemedText } from '../../../components/ui';
 import type { SignedOutScreenProps } from '../../../navigation/routes';
 import { useAppDispatch } from '../../../store/hooks';
 import { resetPassword } from '../../../store/session/accountThunks';
 import { passwordResetSchema } from '../authSchemas';
-import { CodeSentCard } from '../components/CodeSentCard';
-import { EmailStep } from '../components/EmailStep';
-import { useEmailStep } from '../useEmailStep';
-
-const TITLE = 'Reset password';
+import { EmailCodeForm } from '../components/EmailCodeForm';
 
 export function ResetPasswordScreen({ route }: SignedOutScreenProps<'ResetPassword'>) {
   const dispatch = useAppDispatch();
-  const { email, isComplete, completeStep, reopenStep } = useEmailStep(route.params?.email);
   const form = useForm({
     resolver: zodResolver(passwordResetSchema),
     defaultValues: { verificationCode: '', password: '' },
   });
 
-  if (!isComplete) {
-    return (
-      <EmailStep title={TITLE} defaultEmail={email} onComplete={completeStep}>
-        <ThemedText color="textSecondary">
-          Enter the email you sign in with. You will get a code to choose a new password.
-        </ThemedText>
-      </EmailStep>
-    );
-  }
   return (
-    <FormScreenLayout
-      title={TITLE}
-      subtitle="Step 2 of 2"
+    <EmailCodeForm
+      title="Reset password"
+      introduction="Enter the email you sign in with. You will get a code to choose a new password."
+      defaultEmail={route.params?.email}
       form={form}
       saveLabel="Save and sign in"
-      onSave={(values) => dispatch(resetPassword({ ...values, email }))}
+      onSave={(request) => dispatch(resetPassword(request))}
     >
-      <CodeSentCard email={email} onChangeEmail={reopenStep} />
       <FormInput
         {...CODE_INPUT_PROPS}
         control={form.control}
@@ -57,6 +41,6 @@ export function ResetPasswordScreen({ route }: SignedOutScreenProps<'ResetPasswo
         label="New password"
         hint={`${NEW_PASSWORD_INPUT_PROPS.hint} Your other phones will be signed out.`}
       />
-    </FormScreenLayout>
+    </EmailCodeForm>
   );
 }
