@@ -1,6 +1,8 @@
+import { format } from 'date-fns';
+
 import { parseCalendarDate } from './calendarDates';
 import { getDayNumber } from './dueDates';
-import { formatCalendarDate, formatCount } from './format';
+import { formatCount, formatDate } from './format';
 import { EVENT_TYPE_LABELS } from './labels';
 import { canBeAssigned } from './operations/taskRules';
 import type { FarmRecords } from './records/farmRecords';
@@ -36,6 +38,10 @@ export function isOpenTaskOf(task: Task, member: Member): boolean {
   return isOpenTask(task) && task.assigneeId === member.id && canBeAssigned(member, task.type);
 }
 
+export function suggestTaskType(net: Net | undefined): TaskType {
+  return net?.status === 'dirty' ? 'wash' : 'inspection';
+}
+
 /** Whether the net's status prevents logging work of `type`. Only a deployed net's does. */
 export function isBlockedByNetStatus(type: TaskType, net: Net): boolean {
   return !LOGGED_EVENT_RULES[type].fromStatuses.includes(net.status);
@@ -55,7 +61,12 @@ export function formatTaskTitle(task: Task, net: Net): string {
 }
 
 export function describeDueDate(task: Task): string {
-  return `Due ${formatCalendarDate(task.dueDate)}`;
+  return `Due ${formatDate(parseCalendarDate(task.dueDate))}`;
+}
+
+/** Such as "Monday 15 March 2027". */
+export function formatLongDueDate(task: Task): string {
+  return format(parseCalendarDate(task.dueDate), 'EEEE d MMMM yyyy');
 }
 
 /** Such as "2 days overdue". Undefined for a task that is finished or due after today. */

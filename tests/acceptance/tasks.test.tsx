@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getNetEvents } from '../../src/domain/records/queries';
+import { updateMember } from '../support/accountActions';
 import { setUpFarmFactory } from '../support/farmFixture';
-import { createFarmTask, pullTasks } from '../support/farmTasks';
+import { createFarmTask, expectServerTask, pullTasks } from '../support/farmTasks';
 import { renderAppAs } from '../support/renderApp';
 import { startGoServer } from '../support/servers';
 import { chooseOption, openTab, pressButton } from '../support/userActions';
@@ -25,14 +26,14 @@ it("check 7: a diver's inspection completes the assigned task, which links to th
   const net = await farm.createNet({ status: 'deployed' });
   await renderAppAs(farm, 'manager');
   await assignInspectionToDiver();
-  await waitFor(async () => expect(await pullTasks(farm)).toHaveLength(1));
+  await expectServerTask(farm, { status: 'open' });
   await screen.unmountAsync();
   await renderAppAs(farm, 'diver');
 
   await pressButton('Log inspection: N-001');
   await pressButton('Save');
 
-  await waitFor(async () => expect(await pullTasks(farm)).toMatchObject([{ status: 'done' }]));
+  await expectServerTask(farm, { status: 'done' });
   const [task] = await pullTasks(farm);
   expect(getNetEvents(await farm.pullRecords(), net.id)).toMatchObject([
     { id: task?.doneEventId, type: 'inspection', byMemberId: farm.members.diver.id },
@@ -52,14 +53,13 @@ it('completes a task on the server after it was started and logged with no conne
 
   phone.network.setOffline(false);
 
-  await waitFor(async () => expect(await pullTasks(farm)).toMatchObject([{ status: 'done' }]));
+  await expectServerTask(farm, { status: 'done' });
 });
 
 it("lets a manager reassign a deactivated member's task", async () => {
   const farm = await createFarm();
   await createFarmTask(farm, { netId: (await farm.createNet()).id });
-  const payload = { id: farm.members.diver.id, active: false };
-  await farm.sendOperations('manager', [{ op: 'member.update', payload }]);
+  await updateMember(farm, 'diver', { active: false });
   await renderAppAs(farm, 'manager');
   await openTab('Tasks');
   await pressButton(/Unassigned$/);
@@ -67,6 +67,5 @@ it("lets a manager reassign a deactivated member's task", async () => {
   await pressButton('Reassign');
   await chooseOption(/^Maren Holm/);
 
-  const expected = { assigneeId: farm.members.manager.id, status: 'open' };
-  await waitFor(async () => expect(await pullTasks(farm)).toMatchObject([expected]));
+  await expectServerTask(farm, { assigneeId: farm.members.manager.id, status: 'open' });
 });

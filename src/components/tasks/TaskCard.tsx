@@ -2,8 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTaskStatusBadge, getTaskUrgencyBadge } from './taskBadges';
-import { isOpenTask } from '../../domain/records/queries';
+import { useTaskBadges } from './useTaskBadges';
 import {
   describeDueDate,
   findAssignee,
@@ -11,39 +10,20 @@ import {
   isBlockedByNetStatus,
   isOpenTaskOf,
   TASK_LOG_LABELS,
-  UNASSIGNED_LABEL,
 } from '../../domain/tasks';
 import type { Net, Task, TaskType } from '../../generated/zod.gen';
 import { useAppSelector, useSession } from '../../store/hooks';
 import { selectMembersById, selectNet } from '../../store/selectors';
 import { theme } from '../../theme/theme';
-import { useTodayNumber } from '../hooks/useNow';
-import { EVENT_TYPE_ICONS, STATUS_STYLES } from '../icons';
+import { EVENT_TYPE_ICONS } from '../icons';
 import { useNetLocation } from '../nets/useNetLocation';
-import {
-  Badge,
-  BadgeRow,
-  Button,
-  cardStyles,
-  IconCircle,
-  ThemedText,
-  TouchTarget,
-  type BadgeProps,
-} from '../ui';
+import { BadgeList, Button, cardStyles, IconCircle, ThemedText, TouchTarget } from '../ui';
 
 // Shared components do not import the navigation module, so the two routes are declared here.
 type TaskCardNavigation = NavigationProp<{
   TaskDetail: { taskId: string };
   LogEvent: { netId: string; type: TaskType };
 }>;
-
-const UNASSIGNED_BADGE: BadgeProps = {
-  label: UNASSIGNED_LABEL,
-  tone: 'warning',
-  icon: 'person-outline',
-};
-
-const BLOCKED_BADGE: BadgeProps = { label: 'Net still deployed', ...STATUS_STYLES.deployed };
 
 export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
   const net = useAppSelector((state) => selectNet(state, task.netId));
@@ -53,26 +33,23 @@ export const TaskCard = memo(function TaskCard({ task }: { task: Task }) {
 function TaskCardContent({ task, net }: { task: Task; net: Net }) {
   const navigation = useNavigation<TaskCardNavigation>();
   const { member } = useSession();
-  const todayNumber = useTodayNumber();
   const { locationText } = useNetLocation(net);
   const assignee = useAppSelector((state) => findAssignee(task, selectMembersById(state)));
+  const { statusBadge, flagBadges } = useTaskBadges(task, net);
 
   const title = formatTaskTitle(task, net);
-  const assignmentText = [describeDueDate(task), assignee?.name].filter(Boolean).join(' · ');
-  const isBlocked = isOpenTask(task) && isBlockedByNetStatus(task.type, net);
-  const badges = [
-    getTaskUrgencyBadge(task, todayNumber),
-    task.status === 'open' ? undefined : getTaskStatusBadge(task),
-    assignee ? undefined : UNASSIGNED_BADGE,
-    isBlocked ? BLOCKED_BADGE : undefined,
-  ].filter((badge) => badge !== undefined);
+  const assigneeName = assignee?.id === member.id ? undefined : assignee?.name;
+  const assignmentText = [describeDueDate(task), assigneeName].filter(Boolean).join(' · ');
+  const badges = task.status === 'open' ? flagBadges : [statusBadge, ...flagBadges];
+  const isOwnOpenTask = isOpenTaskOf(task, member);
+  // The log button skips the Task screen, so its user reads the note here.
+  const note = isOwnOpenTask ? task.note : undefined;
+  const texts = [title, locationText, assignmentText, note, ...badges.map(({ label }) => label)];
 
   return (
     <View style={cardStyles.surface}>
       <TouchTarget
-        label={[title, locationText, assignmentText, ...badges.map(({ label }) => label)].join(
-          ', ',
-        )}
+        label={texts.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         style={styles.summary}
       >
@@ -87,16 +64,15 @@ function TaskCardContent({ task, net }: { task: Task; net: Net }) {
               {assignmentText}
             </ThemedText>
           </View>
-          {badges.length > 0 && (
-            <BadgeRow>
-              {badges.map((badge) => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </BadgeRow>
+          {note !== undefined && (
+            <ThemedText font="small" numberOfLines={2}>
+              {note}
+            </ThemedText>
           )}
+          <BadgeList badges={badges} />
         </View>
       </TouchTarget>
-      {isOpenTaskOf(task, member) && !isBlocked && (
+      {isOwnOpenTask && !isBlockedByNetStatus(task.type, net) && (
         <View style={styles.action}>
           <Button
             label={TASK_LOG_LABELS[task.type]}

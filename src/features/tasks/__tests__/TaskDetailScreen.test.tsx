@@ -1,7 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { updateMember } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
-import { createFarmTask, getDateInDays, pullTasks } from '../../../../tests/support/farmTasks';
+import {
+  createFarmTask,
+  expectServerTask,
+  getDateInDays,
+} from '../../../../tests/support/farmTasks';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
@@ -11,7 +16,7 @@ import {
   pickDateOrTime,
   pressButton,
 } from '../../../../tests/support/userActions';
-import type { Role, Task, TaskUpdatePayload } from '../../../generated/zod.gen';
+import type { Role, TaskUpdatePayload } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 
@@ -38,10 +43,6 @@ function setTaskStatus(status: TaskUpdatePayload['status']) {
   return farm.sendOperations('manager', [{ op: 'task.update', payload: { id: taskId, status } }]);
 }
 
-async function expectServerTask(expected: Partial<Task>) {
-  await waitFor(async () => expect(await pullTasks(farm)).toMatchObject([expected]));
-}
-
 describe('for the assignee', () => {
   it("shows the manager's note", async () => {
     await openTaskAs('diver');
@@ -54,7 +55,7 @@ describe('for the assignee', () => {
 
     await pressButton('Start task');
 
-    await expectServerTask({ status: 'in_progress' });
+    await expectServerTask(farm, { status: 'in_progress' });
   });
 
   it('starts the task with no connection', async () => {
@@ -120,7 +121,7 @@ describe('for a manager', () => {
     await pressButton('Reassign');
     await chooseOption(/^Maren Holm/);
 
-    await expectServerTask({ assigneeId: farm.members.manager.id, status: 'open' });
+    await expectServerTask(farm, { assigneeId: farm.members.manager.id, status: 'open' });
   });
 
   it('reports a reassignment that could not be saved', async () => {
@@ -141,7 +142,7 @@ describe('for a manager', () => {
     await pickDateOrTime('Due date', dueDate);
     await pressButton('Save due date');
 
-    await expectServerTask({ dueDate });
+    await expectServerTask(farm, { dueDate });
   });
 
   it('cancels the task after a confirmation', async () => {
@@ -150,12 +151,11 @@ describe('for a manager', () => {
     await pressButton('Cancel task');
     await pressButton('Yes, cancel it');
 
-    await expectServerTask({ status: 'cancelled' });
+    await expectServerTask(farm, { status: 'cancelled' });
   });
 
   it('says why a task is unassigned', async () => {
-    const payload = { id: farm.members.diver.id, active: false };
-    await farm.sendOperations('manager', [{ op: 'member.update', payload }]);
+    await updateMember(farm, 'diver', { active: false });
 
     await openTaskAs('manager');
 

@@ -1,12 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { demoteManager, updateMember } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { createFarmTask, getDateInDays } from '../../../../tests/support/farmTasks';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
 import { chooseOption, openTab, pressButton } from '../../../../tests/support/userActions';
-import type { MemberUpdatePayload, Role } from '../../../generated/zod.gen';
+import type { Role } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 
@@ -25,11 +26,6 @@ async function openTasksAs(role: Role) {
 
 function createWashTask(role: Role, dueDate = getDateInDays(9)) {
   return createFarmTask(farm, { netId, type: 'wash', assigneeId: farm.members[role].id, dueDate });
-}
-
-function updateDiver(changes: Omit<MemberUpdatePayload, 'id'>) {
-  const payload = { id: farm.members.diver.id, ...changes };
-  return farm.sendOperations('manager', [{ op: 'member.update', payload }]);
 }
 
 async function expectTaskTitles(expected: string[]) {
@@ -65,6 +61,14 @@ describe('for the crew', () => {
     await screen.findByText('No open tasks');
 
     expect(screen.queryByRole('button', { name: /New task|Assign a task/ })).toBeNull();
+  });
+
+  it("shows the manager's note on the card", async () => {
+    await createFarmTask(farm, { netId, note: 'Seal seen near the cage' });
+
+    await openTasksAs('diver');
+
+    expect(await screen.findByText('Seal seen near the cage')).toBeVisible();
   });
 
   it('marks an overdue task', async () => {
@@ -127,6 +131,15 @@ describe('for a manager', () => {
     expect(screen.queryByRole('button', { name: /^Log inspection/ })).toBeNull();
   });
 
+  it("hides the others' tasks after a demotion", async () => {
+    await openTasksAs('manager');
+    await expectTaskTitles(['Inspection · N-001']);
+
+    await demoteManager(farm);
+
+    await expectTaskTitles([]);
+  });
+
   it('narrows the list to their own tasks', async () => {
     await createWashTask('manager');
     await openTasksAs('manager');
@@ -162,7 +175,7 @@ describe('for a manager', () => {
     { cause: 'is deactivated', changes: { active: false } },
     { cause: 'can no longer log its event', changes: { role: 'logistics' as const } },
   ])('shows a task as unassigned when its assignee $cause', async ({ changes }) => {
-    await updateDiver(changes);
+    await updateMember(farm, 'diver', changes);
 
     await openTasksAs('manager');
 
@@ -171,7 +184,7 @@ describe('for a manager', () => {
 
   it('filters the unassigned tasks', async () => {
     await createWashTask('workshop');
-    await updateDiver({ active: false });
+    await updateMember(farm, 'diver', { active: false });
     await openTasksAs('manager');
 
     await pressButton(/^Person:/);

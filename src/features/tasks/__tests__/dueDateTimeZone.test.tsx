@@ -9,20 +9,29 @@ import { createFarmTask } from '../../../../tests/support/farmTasks';
 import { createTestTask } from '../../../../tests/support/records';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
-import { openTab } from '../../../../tests/support/userActions';
+import { openTab, pressButton } from '../../../../tests/support/userActions';
 import { getDayNumber } from '../../../domain/dueDates';
 import { describeTaskUrgency } from '../../../domain/tasks';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 
-it('shows a task due 2027-03-15 as 15 March on a phone west of UTC', async () => {
-  const farm = await createFarm();
-  await createFarmTask(farm, { netId: (await farm.createNet()).id, dueDate: '2027-03-15' });
-  await renderAppAs(farm, 'manager');
+describe('a task due 2027-03-15, on a phone west of UTC', () => {
+  beforeEach(async () => {
+    const farm = await createFarm();
+    await createFarmTask(farm, { netId: (await farm.createNet()).id, dueDate: '2027-03-15' });
+    await renderAppAs(farm, 'manager');
+    await openTab('Tasks');
+  });
 
-  await openTab('Tasks');
+  it('shows 15 Mar in the list', async () => {
+    expect(await screen.findByText(/^Due 15 Mar 2027/)).toBeVisible();
+  });
 
-  expect(await screen.findByText(/^Due 15 March 2027/)).toBeVisible();
+  it('shows 15 March on its own screen', async () => {
+    await pressButton(/^Inspection · N-001/);
+
+    expect(await screen.findByText('Monday 15 March 2027')).toBeVisible();
+  });
 });
 
 it('keeps a task due today until local midnight, when UTC is a day ahead', () => {

@@ -25,7 +25,9 @@ export function DueDateSheet({ task, onClose }: { task: Task; onClose: () => voi
       title="Change due date"
       form={form}
       saveLabel="Save due date"
-      onSave={(changes) => updateTask(changes, 'Due date changed')}
+      onSave={async ({ dueDate }) => {
+        if (dueDate !== task.dueDate) await updateTask({ dueDate }, 'Due date changed');
+      }}
       onClose={onClose}
     >
       <DueDateInput value={field.value} onChange={field.onChange} />

@@ -1,13 +1,10 @@
-import { useTodayNumber } from '../../../components/hooks/useNow';
-import { PENDING_BADGE } from '../../../components/pendingBadge';
-import { getTaskStatusBadge, getTaskUrgencyBadge } from '../../../components/tasks/taskBadges';
-import { Badge, BadgeRow, Card, ThemedText } from '../../../components/ui';
+import { useTaskBadges } from '../../../components/tasks/useTaskBadges';
+import { BadgeList, Card, ThemedText } from '../../../components/ui';
 import { EVENT_TYPE_LABELS } from '../../../domain/labels';
 import { isOpenTask } from '../../../domain/records/queries';
 import { formatTaskTitle } from '../../../domain/tasks';
 import type { Member, Net, Task } from '../../../generated/zod.gen';
-import { useAppSelector, useSession } from '../../../store/hooks';
-import { selectPendingRecordIds } from '../../../store/outbox/outboxSlice';
+import { useSession } from '../../../store/hooks';
 
 interface TaskSummaryProps {
   task: Task;
@@ -17,19 +14,14 @@ interface TaskSummaryProps {
 
 export function TaskSummary({ task, net, assignee }: TaskSummaryProps) {
   const { member } = useSession();
-  const urgencyBadge = getTaskUrgencyBadge(task, useTodayNumber());
-  const isPending = useAppSelector(selectPendingRecordIds).has(task.doneEventId ?? task.id);
+  const { statusBadge, flagBadges } = useTaskBadges(task, net);
   const eventName = EVENT_TYPE_LABELS[task.type].toLowerCase();
   return (
     <Card>
       <ThemedText role="heading" font="heading2">
         {formatTaskTitle(task, net)}
       </ThemedText>
-      <BadgeRow>
-        <Badge {...getTaskStatusBadge(task)} />
-        {urgencyBadge && <Badge {...urgencyBadge} />}
-        {isPending && <Badge {...PENDING_BADGE} />}
-      </BadgeRow>
+      <BadgeList badges={[statusBadge, ...flagBadges]} />
       {task.note !== undefined && <ThemedText>{task.note}</ThemedText>}
       {isOpenTask(task) && assignee && (
         <ThemedText font="small" color="textSecondary">

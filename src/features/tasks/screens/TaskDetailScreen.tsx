@@ -1,9 +1,13 @@
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import { Banner, EmptyView, KeyValueRow, RowGroup } from '../../../components/ui';
-import { toCalendarDate } from '../../../domain/calendarDates';
-import { formatCalendarDate } from '../../../domain/format';
+import { formatDateTime } from '../../../domain/format';
 import { isOpenTask } from '../../../domain/records/queries';
-import { findAssignee, isOpenTaskOf, UNASSIGNED_LABEL } from '../../../domain/tasks';
+import {
+  findAssignee,
+  formatLongDueDate,
+  isOpenTaskOf,
+  UNASSIGNED_LABEL,
+} from '../../../domain/tasks';
 import type { Member } from '../../../generated/zod.gen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector, useSession } from '../../../store/hooks';
@@ -58,12 +62,9 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
       <TaskLinks task={task} net={net} />
       <RowGroup>
         <KeyValueRow label="Assigned to" value={assignee?.name ?? UNASSIGNED_LABEL} />
-        <KeyValueRow label="Due" value={formatCalendarDate(task.dueDate)} />
+        <KeyValueRow label="Due" value={formatLongDueDate(task)} />
         <KeyValueRow label="Created by" value={members.get(task.createdBy)?.name} />
-        <KeyValueRow
-          label="Created on"
-          value={formatCalendarDate(toCalendarDate(task.createdAt))}
-        />
+        <KeyValueRow label="Created on" value={formatDateTime(task.createdAt)} />
       </RowGroup>
       {isManager && isOpenTask(task) && <ManagerActions task={task} />}
     </DetailScreenLayout>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays } from 'date-fns';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
@@ -8,15 +9,10 @@ import { FormScreenLayout } from '../../../components/form/FormScreenLayout';
 import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
 import { useNow } from '../../../components/hooks/useNow';
 import { useServices } from '../../../components/hooks/useServices';
-import {
-  EmptyView,
-  InputGroup,
-  OptionInput,
-  OptionTile,
-  TwoColumnGrid,
-} from '../../../components/ui';
+import { EmptyView, OptionInput } from '../../../components/ui';
 import { toCalendarDate } from '../../../domain/calendarDates';
 import { canBeAssigned } from '../../../domain/operations/taskRules';
+import { suggestTaskType } from '../../../domain/tasks';
 import type { TaskType } from '../../../generated/zod.gen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -25,8 +21,9 @@ import { selectMembersById, selectNetsById } from '../../../store/selectors';
 import { DueDateInput } from '../components/DueDateInput';
 import { DuplicateTaskNotice } from '../components/DuplicateTaskNotice';
 import { NetStatusNotice } from '../components/NetStatusNotice';
+import { TaskTypeInput } from '../components/TaskTypeInput';
 import { taskFormSchema, type TaskFormOutput } from '../taskFormSchema';
-import { selectAssigneeOptions, selectNetOptions, TASK_TYPE_OPTIONS } from '../taskOptions';
+import { selectAssigneeOptions, selectNetOptions } from '../taskOptions';
 
 export function TaskFormScreen({ navigation, route }: ScreenProps<'TaskForm'>) {
   const dispatch = useAppDispatch();
@@ -35,14 +32,14 @@ export function TaskFormScreen({ navigation, route }: ScreenProps<'TaskForm'>) {
   const now = useNow();
   const nets = useAppSelector(selectNetsById);
   const members = useAppSelector(selectMembersById);
+  const [isTypeChosen, setIsTypeChosen] = useState(false);
 
   const initialNetId = route.params?.netId ?? '';
-  const initialType: TaskType = nets.get(initialNetId)?.status === 'dirty' ? 'wash' : 'inspection';
   const form = useForm({
     resolver: zodResolver(taskFormSchema),
     defaultValues: {
       netId: initialNetId,
-      type: initialType,
+      type: suggestTaskType(nets.get(initialNetId)),
       assigneeId: '',
       dueDate: toCalendarDate(addDays(now, 1)),
       note: '',
@@ -59,7 +56,16 @@ export function TaskFormScreen({ navigation, route }: ScreenProps<'TaskForm'>) {
   const assigneeOptions = useAppSelector((state) => selectAssigneeOptions(state, type.field.value));
   const net = nets.get(netId.field.value);
 
+  function changeNet(newNetId: string) {
+    netId.field.onChange(newNetId);
+    // Choosing an assignee accepts the type that is shown.
+    if (!isTypeChosen && assigneeId.field.value === '') {
+      type.field.onChange(suggestTaskType(nets.get(newNetId)));
+    }
+  }
+
   function changeType(newType: TaskType) {
+    setIsTypeChosen(true);
     type.field.onChange(newType);
     const assignee = members.get(assigneeId.field.value);
     if (assignee && !canBeAssigned(assignee, newType)) assigneeId.field.onChange('');
@@ -95,20 +101,9 @@ export function TaskFormScreen({ navigation, route }: ScreenProps<'TaskForm'>) {
         value={netId.field.value}
         hint={netOptions.find(({ value }) => value === net?.id)?.description}
         errorMessage={netId.fieldState.error?.message}
-        onChange={netId.field.onChange}
+        onChange={changeNet}
       />
-      <InputGroup label="Type">
-        <TwoColumnGrid>
-          {TASK_TYPE_OPTIONS.map((option) => (
-            <OptionTile
-              key={option.value}
-              option={option}
-              isSelected={option.value === type.field.value}
-              onPress={() => changeType(option.value)}
-            />
-          ))}
-        </TwoColumnGrid>
-      </InputGroup>
+      <TaskTypeInput value={type.field.value} onChange={changeType} />
       {net && <NetStatusNotice net={net} type={type.field.value} />}
       {/* Once saved, the new task would be reported as its own duplicate. */}
       {net && !isSubmitting && !isSubmitSuccessful && (

@@ -52,9 +52,11 @@ export function TaskListScreen({ navigation }: TabScreenProps<'TaskList'>) {
     return filterTasks(segmentTasks, filter, { members, nets });
   }, [segmentTasks, isManager, managerFilter, member.id, members, nets]);
 
+  const hasFilterBar = isManager && segmentTasks.length > 0;
   const newTaskAction: HeaderAction = {
     label: 'New task',
-    icon: 'add-circle-outline',
+    icon: 'add',
+    isLabelShown: true,
     onPress: () => navigation.navigate('TaskForm'),
   };
   return (
@@ -66,7 +68,7 @@ export function TaskListScreen({ navigation }: TabScreenProps<'TaskList'>) {
       <View style={styles.segments}>
         <SegmentedTabs options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
-      {isManager && <TaskFilterBar filter={managerFilter} onChange={setManagerFilter} />}
+      {hasFilterBar && <TaskFilterBar filter={managerFilter} onChange={setManagerFilter} />}
       <CardList
         // A new key starts each segment and filter at the top of its list.
         key={JSON.stringify([segment, managerFilter])}
@@ -84,7 +86,7 @@ export function TaskListScreen({ navigation }: TabScreenProps<'TaskList'>) {
         ListEmptyComponent={
           <EmptyTaskList
             isFinishedList={segment === 'finished'}
-            isFiltered={isManager && segmentTasks.length > 0}
+            isFiltered={hasFilterBar}
             onClearFilter={() => setManagerFilter({})}
           />
         }
