@@ -1,4 +1,5 @@
 import { isOverlongShift, MAX_SHIFT_HOURS } from './shifts';
+import { isEarlier } from './timestamps';
 import type { Shift } from '../generated/zod.gen';
 
 export const SHIFT_FLAGS = ['open', 'overlong', 'no_location', 'corrected'] as const;
@@ -12,13 +13,17 @@ export const SHIFT_FLAG_LABELS: Record<ShiftFlag, string> = {
   corrected: 'Corrected',
 };
 
-/** A shift that a manager's correction ended had no clock-out, so that position is not missing. */
+/** False for an open shift, and for one that a manager's correction ended. */
+function hasClockOut({ outAt, originalOutAt, correctedAt }: Shift): boolean {
+  if (outAt === undefined) return false;
+  return correctedAt === undefined || originalOutAt !== undefined || isEarlier(correctedAt, outAt);
+}
+
 function isLocationMissing(shift: Shift): boolean {
-  const clockOutAt = shift.correctedAt === undefined ? shift.outAt : shift.originalOutAt;
   return (
     shift.locationDenied ||
     shift.inLat === undefined ||
-    (clockOutAt !== undefined && shift.outLat === undefined)
+    (shift.outLat === undefined && hasClockOut(shift))
   );
 }
 

@@ -4,7 +4,7 @@ import type { DateRange } from './calendarDates';
 import { getRangeBounds } from './dateRanges';
 import { formatDate } from './format';
 import { hasShiftFlag, type ShiftFlag } from './shiftFlags';
-import { getShiftDurationMs } from './shifts';
+import { getShiftDurationMs, isClockOutMissed } from './shifts';
 import type { Shift } from '../generated/zod.gen';
 
 // A shift belongs, whole, to the day and the week in which it started.
@@ -18,6 +18,7 @@ export interface ShiftFilter {
 export interface ShiftWeek {
   /** The start of the week's Monday in the phone's time zone. */
   startMs: number;
+  /** Without any shift whose clock-out was missed, because its length is unknown. */
   durationMs: number;
   shifts: Shift[];
 }
@@ -57,7 +58,7 @@ export function groupShiftsByWeek(sortedShifts: readonly Shift[], nowMs: number)
       week = { startMs: startOfISOWeek(inMs).getTime(), durationMs: 0, shifts: [] };
       weeks.push(week);
     }
-    week.durationMs += getShiftDurationMs(shift, nowMs);
+    if (!isClockOutMissed(shift, nowMs)) week.durationMs += getShiftDurationMs(shift, nowMs);
     week.shifts.push(shift);
   }
   return weeks;

@@ -15,6 +15,11 @@ export function isOverlongShift(shift: Shift, nowMs: number): boolean {
   return getShiftDurationMs(shift, nowMs) > MAX_SHIFT_HOURS * millisecondsInHour;
 }
 
+/** Whether the shift has been open for so long that its member must have forgotten to clock out. */
+export function isClockOutMissed(shift: Shift, nowMs: number): boolean {
+  return shift.outAt === undefined && isOverlongShift(shift, nowMs);
+}
+
 /** "45 min", "8 h" or "16 h 30 min". */
 export function formatDuration(durationMs: number): string {
   const totalMinutes = Math.round(durationMs / millisecondsInMinute);
@@ -38,8 +43,11 @@ export function formatShiftTimes({ inAt, outAt }: Shift): string {
 }
 
 /** Five decimals are about a metre. */
+export function formatDegrees(degrees: number): string {
+  return degrees.toFixed(5);
+}
+
 export function formatCoordinates(lat?: number, lon?: number): string | undefined {
-  return lat === undefined || lon === undefined
-    ? undefined
-    : `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+  if (lat === undefined || lon === undefined) return undefined;
+  return `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
 }

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { demoteManager } from '../support/accountActions';
 import { setUpFarmFactory } from '../support/farmFixture';
-import { createFarmShift, pullShifts } from '../support/farmShifts';
+import { createFarmShift, expectServerShift, pullShifts } from '../support/farmShifts';
 import { renderAppAs } from '../support/renderApp';
 import { startGoServer } from '../support/servers';
 import { openFromMore, pressButton } from '../support/userActions';
@@ -15,9 +16,8 @@ it('check 9: clocking in with location denied creates a shift flagged "No locati
 
   await pressButton(/^Clock in/);
 
-  await waitFor(async () => expect(await pullShifts(farm)).toHaveLength(1));
+  await expectServerShift(farm, { memberId: farm.members.diver.id, locationDenied: true });
   const [shift] = await pullShifts(farm);
-  expect(shift).toMatchObject({ memberId: farm.members.diver.id, locationDenied: true });
   expect(shift).not.toHaveProperty('inLat');
   await openFromMore('Time clock');
   expect(await screen.findByText('No location · permission denied')).toBeOnTheScreen();
@@ -40,10 +40,7 @@ it("removes other members' shifts from a demoted manager's phone", async () => {
   const readStoredText = async () => (await storage.getItems(await storage.getAllKeys())).join();
   await waitFor(async () => expect(await readStoredText()).toContain(shiftId));
 
-  await farm.sendOperations('manager', [
-    { op: 'member.update', payload: { id: farm.members.workshop.id, role: 'manager' } },
-    { op: 'member.update', payload: { id: farm.members.manager.id, role: 'logistics' } },
-  ]);
+  await demoteManager(farm);
 
   await waitFor(async () => expect(await readStoredText()).not.toContain(shiftId));
 });

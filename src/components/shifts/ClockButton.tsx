@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { FinishTimeSheet } from './FinishTimeSheet';
+import { useCooldown } from './useCooldown';
 import { useRecordClockAction } from './useRecordClockAction';
-import { formatDuration, getShiftDurationMs, isOverlongShift } from '../../domain/shifts';
+import { formatDuration, getShiftDurationMs, isClockOutMissed } from '../../domain/shifts';
 import type { Shift } from '../../generated/zod.gen';
 import { useAppSelector } from '../../store/hooks';
 import { selectMyOpenShift } from '../../store/shifts/shiftSelectors';
@@ -13,22 +14,6 @@ import { useGetNow, useNow } from '../hooks/useNow';
 import { useServices } from '../hooks/useServices';
 import { Banner, Icon, ThemedText, TouchTarget } from '../ui';
 
-const COOLDOWN_MS = 800;
-
-/**
- * True for a moment after `isClockedIn` changes. With a fast position, the second half of a double
- * tap would otherwise land on the opposite action.
- */
-function useCooldown(isClockedIn: boolean): boolean {
-  const { clock } = useServices();
-  const [delayedValue, setDelayedValue] = useState(isClockedIn);
-  useEffect(
-    () => clock.setTimeout(() => setDelayedValue(isClockedIn), COOLDOWN_MS),
-    [clock, isClockedIn],
-  );
-  return delayedValue !== isClockedIn;
-}
-
 function describeClockState(openShift: Shift | undefined, now: Date): string {
   if (!openShift) return 'Off shift';
   return `In for ${formatDuration(getShiftDurationMs(openShift, now.getTime()))}`;
@@ -36,6 +21,7 @@ function describeClockState(openShift: Shift | undefined, now: Date): string {
 
 export function ClockButton() {
   const openShift = useAppSelector(selectMyOpenShift);
+  // With a fast position, the second half of a double tap would land on the opposite action.
   const isInCooldown = useCooldown(openShift !== undefined);
   // The key discards an error or a sheet once the shift has opened or closed, on any screen.
   return <ClockControl key={openShift?.id} openShift={openShift} isDisabled={isInCooldown} />;
@@ -51,7 +37,7 @@ function ClockControl({ openShift, isDisabled }: { openShift?: Shift; isDisabled
   const { run, isBusy, errorMessage } = useAsyncAction(async () => {
     const at = getNow();
     if (!openShift) await recordClockAction({ op: 'shift.clock_in', shiftId: createId(), at });
-    else if (isOverlongShift(openShift, at.getTime())) setIsFinishSheetOpen(true);
+    else if (isClockOutMissed(openShift, at.getTime())) setIsFinishSheetOpen(true);
     else await recordClockAction({ op: 'shift.clock_out', shiftId: openShift.id, at });
   });
 

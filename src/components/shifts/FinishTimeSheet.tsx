@@ -58,6 +58,9 @@ export function FinishTimeSheet({ shift, onClose }: { shift: Shift; onClose: () 
           {formState.isSubmitting ? 'Finding location…' : describeShiftLength(inAt, field.value)}
         </ThemedText>
       )}
+      <ThemedText font="small" color="textSecondary">
+        The location saved with this clock-out is where you are now.
+      </ThemedText>
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
 
 import { createTestShift } from '../../../tests/support/records';
 import { listShiftFlags } from '../shiftFlags';
@@ -48,6 +48,13 @@ describe('listShiftFlags', () => {
 
     expect(listShiftFlags(shift, NOW_MS)).toEqual(['corrected']);
   });
+
+  it('flags a position that is missing at a clock-out made after a correction', () => {
+    const times = { correctedAt: '2026-06-01T09:00:00Z', outAt: '2026-06-01T14:00:00Z' };
+    const shift = createTestShift({ ...clockIn, ...times });
+
+    expect(listShiftFlags(shift, NOW_MS)).toEqual(['no_location', 'corrected']);
+  });
 });
 
 describe('weeks', () => {
@@ -62,6 +69,20 @@ describe('weeks', () => {
 
     expect(actual).toEqual([expected]);
   });
+
+  it.each([
+    { openHours: 16, expectedHours: 16 },
+    { openHours: 17, expectedHours: 0 },
+  ])(
+    'counts $expectedHours h for a shift open for $openHours h',
+    ({ openHours, expectedHours }) => {
+      const inAt = new Date(NOW_MS - hoursToMilliseconds(openHours)).toISOString();
+
+      const [week] = groupShiftsByWeek([createTestShift({ inAt })], NOW_MS);
+
+      expect(week?.durationMs).toBe(hoursToMilliseconds(expectedHours));
+    },
+  );
 });
 
 describe('entered times', () => {

@@ -17,3 +17,7 @@ export const selectMyOpenShift = createSelector(
 export const selectShifts = createSelector(selectShiftsById, (shifts) =>
   sortShiftsNewestFirst(shifts.values()),
 );
+
+export const selectOpenShifts = createSelector(selectShifts, (shifts) =>
+  shifts.filter(({ outAt }) => outAt === undefined),
+);

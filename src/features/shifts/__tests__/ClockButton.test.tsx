@@ -3,7 +3,7 @@ import { minutesToMilliseconds, subMinutes } from 'date-fns';
 
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
-import { createFarmShift, pullShifts } from '../../../../tests/support/farmShifts';
+import { createFarmShift, expectServerShift } from '../../../../tests/support/farmShifts';
 import { renderAppAs, restartApp } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
@@ -13,7 +13,6 @@ import {
   pickDateOrTime,
   pressButton,
 } from '../../../../tests/support/userActions';
-import type { Shift } from '../../../generated/zod.gen';
 import type { PositionResult } from '../../../services/GeolocationProvider';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
@@ -32,10 +31,6 @@ function deferPosition(phone: FakeServices): () => void {
   return () => resolvePosition({ status: 'available', lat: 63.7, lon: 8.8 });
 }
 
-async function expectServerShift(expected: Partial<Shift>) {
-  await waitFor(async () => expect(await pullShifts(farm)).toMatchObject([expected]));
-}
-
 describe('clocking in', () => {
   let phone: FakeServices;
 
@@ -46,7 +41,11 @@ describe('clocking in', () => {
   it('opens a shift with the position', async () => {
     await pressButton(/^Clock in/);
 
-    await expectServerShift({ memberId: farm.members.diver.id, inLat: 63.7264, inLon: 8.8342 });
+    await expectServerShift(farm, {
+      memberId: farm.members.diver.id,
+      inLat: 63.7264,
+      inLon: 8.8342,
+    });
   });
 
   it('gives the position 8 seconds', async () => {
@@ -83,7 +82,7 @@ describe('clocking in', () => {
     await pressButton(/^Clock in/);
 
     await screen.findByText('Clocked in, with no location');
-    await expectServerShift({ locationDenied: false });
+    await expectServerShift(farm, { locationDenied: false });
   });
 
   it('queues one operation for a double tap', async () => {
@@ -157,7 +156,7 @@ describe('during a shift', () => {
 
     await pressButton(/^Clock out/);
 
-    await expectServerShift({ outLat: 63.7264, outLon: 8.8342 });
+    await expectServerShift(farm, { outLat: 63.7264, outLon: 8.8342 });
   });
 });
 
@@ -172,7 +171,7 @@ describe('after more than 16 hours', () => {
     await pickDateOrTime('Finish time', '16:30');
     await pressButton('Save finish time');
 
-    await expectServerShift({ outAt: new Date('2026-06-01T16:30').toISOString() });
+    await expectServerShift(farm, { outAt: new Date('2026-06-01T16:30').toISOString() });
   });
 
   it('refuses a finish before the start', async () => {

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { demoteManager } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
-import { createFarmShift, pullShifts } from '../../../../tests/support/farmShifts';
+import { createFarmShift, expectServerShift } from '../../../../tests/support/farmShifts';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
@@ -67,7 +68,7 @@ describe('a finished shift', () => {
       outAt: new Date('2026-06-01T16:00').toISOString(),
       correctionReason: REASON,
     };
-    await waitFor(async () => expect(await pullShifts(farm)).toMatchObject([expected]));
+    await expectServerShift(farm, expected);
   });
 
   it('shows the original time beside a correction made with no connection', async () => {
@@ -112,10 +113,7 @@ describe('a finished shift', () => {
   it('is replaced by a message when the manager who is reading it is demoted', async () => {
     await openShiftAs('manager');
 
-    await farm.sendOperations('manager', [
-      { op: 'member.update', payload: { id: farm.members.workshop.id, role: 'manager' } },
-      { op: 'member.update', payload: { id: farm.members.manager.id, role: 'logistics' } },
-    ]);
+    await demoteManager(farm);
 
     expect(await screen.findByText('Shift not found')).toBeVisible();
   });
@@ -143,6 +141,6 @@ describe('an open shift', () => {
     await saveCorrection();
 
     const outAt = new Date('2026-06-01T14:15').toISOString();
-    await waitFor(async () => expect(await pullShifts(farm)).toMatchObject([{ outAt }]));
+    await expectServerShift(farm, { outAt });
   });
 });

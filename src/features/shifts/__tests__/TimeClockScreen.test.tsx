@@ -125,6 +125,17 @@ describe('for a manager', () => {
     await expectListedNames(['Lars Moen']);
   });
 
+  it('leads from a warning to the shift with a missed clock-out', async () => {
+    await createFarmShift(farm, 'logistics', { inAt: new Date('2026-05-04T07:00') });
+    await createFarmShift(farm, 'diver', { inAt: subHours(new Date(), 15) });
+    await openTimeClockAs('manager');
+    await screen.findByText('1 shift open for over 16 hours');
+
+    await pressButton('Review shift');
+
+    expect(await screen.findByText('4 May 2026, 07:00')).toBeOnTheScreen();
+  });
+
   it('shows the coordinates', async () => {
     const position = { locationDenied: false, lat: -41.4717, lon: -72.9369 };
     await createFarmShift(farm, 'logistics', { inAt: new Date(), position });

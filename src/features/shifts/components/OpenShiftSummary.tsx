@@ -6,7 +6,7 @@ import {
   formatDuration,
   formatShiftDay,
   getShiftDurationMs,
-  isOverlongShift,
+  isClockOutMissed,
 } from '../../../domain/shifts';
 import type { Shift } from '../../../generated/zod.gen';
 import { theme } from '../../../theme/theme';
@@ -23,7 +23,7 @@ export function OpenShiftSummary({ shift, nowMs }: { shift: Shift; nowMs: number
       <ThemedText font="small" color="textSecondary" isCentered>
         Since {formatTime(shift.inAt)} on {formatShiftDay(shift.inAt)}
       </ThemedText>
-      {isOverlongShift(shift, nowMs) && (
+      {isClockOutMissed(shift, nowMs) && (
         <ThemedText font="smallBold" color="warning" isCentered>
           Forgot to clock out? Do it now and set the time you finished.
         </ThemedText>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, BadgeRow, cardStyles, ThemedText, TouchTarget } from '../../../components/ui';
+import { BadgeList, cardStyles, ThemedText, TouchTarget } from '../../../components/ui';
 import {
   formatCoordinates,
   formatDuration,
@@ -64,13 +64,7 @@ export const ShiftCard = memo(function ShiftCard({ shift, nowMs, isOwnList }: Sh
           ))}
         </View>
       )}
-      {badges.length > 0 && (
-        <BadgeRow>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </BadgeRow>
-      )}
+      <BadgeList badges={badges} />
     </TouchTarget>
   );
 });

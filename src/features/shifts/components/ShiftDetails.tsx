@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { useNow } from '../../../components/hooks/useNow';
 import {
-  Badge,
-  BadgeRow,
+  BadgeList,
   Card,
   KeyValueRow,
   RowGroup,
@@ -23,6 +22,22 @@ function formatRecordedTime(timestamp: string | undefined): string {
   return timestamp === undefined ? NOT_RECORDED_TEXT : formatDateTime(timestamp);
 }
 
+interface ClockRowsProps {
+  label: string;
+  at: string;
+  lat: number | undefined;
+  lon: number | undefined;
+}
+
+function ClockRows({ label, at, lat, lon }: ClockRowsProps) {
+  return (
+    <RowGroup>
+      <KeyValueRow label={label} value={formatDateTime(at)} />
+      <KeyValueRow label="Location" value={formatCoordinates(lat, lon) ?? NOT_RECORDED_TEXT} />
+    </RowGroup>
+  );
+}
+
 export function ShiftDetails({ shift }: { shift: Shift }) {
   const nowMs = useNow().getTime();
   const members = useAppSelector(selectMembersById);
@@ -38,29 +53,11 @@ export function ShiftDetails({ shift }: { shift: Shift }) {
             {formatDuration(getShiftDurationMs(shift, nowMs))}
           </ThemedText>
         </View>
-        {badges.length > 0 && (
-          <BadgeRow>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </BadgeRow>
-        )}
+        <BadgeList badges={badges} />
       </Card>
-      <RowGroup>
-        <KeyValueRow label="Start" value={formatDateTime(shift.inAt)} />
-        <KeyValueRow
-          label="Location"
-          value={formatCoordinates(shift.inLat, shift.inLon) ?? NOT_RECORDED_TEXT}
-        />
-      </RowGroup>
+      <ClockRows label="Start" at={shift.inAt} lat={shift.inLat} lon={shift.inLon} />
       {shift.outAt !== undefined && (
-        <RowGroup>
-          <KeyValueRow label="Finish" value={formatDateTime(shift.outAt)} />
-          <KeyValueRow
-            label="Location"
-            value={formatCoordinates(shift.outLat, shift.outLon) ?? NOT_RECORDED_TEXT}
-          />
-        </RowGroup>
+        <ClockRows label="Finish" at={shift.outAt} lat={shift.outLat} lon={shift.outLon} />
       )}
       {shift.correctedBy !== undefined && (
         <>

@@ -6,7 +6,7 @@ import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import { useNow } from '../../../components/hooks/useNow';
 import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshControl';
 import { ClockButton } from '../../../components/shifts/ClockButton';
-import { CardList, EmptyView, ThemedText, type HeaderAction } from '../../../components/ui';
+import { CardList, ThemedText, type HeaderAction } from '../../../components/ui';
 import { formatShiftsCsv } from '../../../domain/export/formatShiftsCsv';
 import { formatCount } from '../../../domain/format';
 import type { ShiftFilter } from '../../../domain/shiftList';
@@ -15,6 +15,8 @@ import { useAppSelector, useSession } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/selectors';
 import { selectMyOpenShift } from '../../../store/shifts/shiftSelectors';
 import { theme } from '../../../theme/theme';
+import { EmptyShiftList } from '../components/EmptyShiftList';
+import { MissedClockOutBanner } from '../components/MissedClockOutBanner';
 import { OpenShiftSummary } from '../components/OpenShiftSummary';
 import { ShiftCard } from '../components/ShiftCard';
 import { ShiftFilterBar } from '../components/ShiftFilterBar';
@@ -33,6 +35,7 @@ export function TimeClockScreen() {
   const memberId = isManager ? filter.memberId : member.id;
   const isOwnList = memberId === member.id;
   const { shifts, rows, totalDurationMs } = useShiftList({ ...filter, memberId }, nowMs);
+  const isFiltered = Object.values(filter).some(Boolean);
   const countText = formatCount(shifts.length, 'shift');
   const scopeText = memberId === undefined ? "Everyone's shifts" : members.get(memberId)?.name;
 
@@ -44,26 +47,13 @@ export function TimeClockScreen() {
   const listHeader = (
     <View style={styles.listHeader}>
       {isOwnList && openShift && <OpenShiftSummary shift={openShift} nowMs={nowMs} />}
+      {memberId === undefined && <MissedClockOutBanner nowMs={nowMs} />}
       {shifts.length > 0 && (
         <ThemedText font="small" color="textSecondary">
           {countText} · {formatDuration(totalDurationMs)}
         </ThemedText>
       )}
     </View>
-  );
-  const emptyView = Object.values(filter).some(Boolean) ? (
-    <EmptyView
-      icon="filter-outline"
-      title="No shifts match"
-      message="Change the filters, or clear them to see every shift."
-      actions={[{ label: 'Clear filters', onPress: () => setFilter({}) }]}
-    />
-  ) : (
-    <EmptyView
-      icon="time-outline"
-      title="No shifts yet"
-      message="Clock in when you start work. Your location is saved only when you clock in and out."
-    />
   );
 
   return (
@@ -74,9 +64,11 @@ export function TimeClockScreen() {
       footer={<ClockButton />}
       isScrollable={false}
     >
-      <View style={styles.filters}>
-        <ShiftFilterBar filter={filter} onChange={setFilter} />
-      </View>
+      {(isFiltered || shifts.length > 0) && (
+        <View style={styles.filters}>
+          <ShiftFilterBar filter={filter} onChange={setFilter} />
+        </View>
+      )}
       <CardList
         // A new key starts each filter at the top of its list.
         key={JSON.stringify(filter)}
@@ -92,7 +84,9 @@ export function TimeClockScreen() {
         }
         refreshControl={refreshControl}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={emptyView}
+        ListEmptyComponent={
+          <EmptyShiftList isFiltered={isFiltered} onClearFilter={() => setFilter({})} />
+        }
       />
       {isExporting && (
         <CsvExportSheet
