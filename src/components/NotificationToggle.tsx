@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { useAsyncAction } from './hooks/useAsyncAction';
-import { IconCircle, ThemedText, TouchTarget } from './ui';
+import { ThemedText, TouchTarget } from './ui';
 import { selectAreAlertsEnabled } from '../store/alerts/alertsSlice';
 import { disableAlerts, enableAlerts } from '../store/alerts/alertThunks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -30,32 +30,29 @@ export function NotificationToggle() {
       onPress={() => toggle.run()}
       style={styles.row}
     >
-      <IconCircle icon="notifications-outline" />
-      <View style={styles.text}>
-        <ThemedText font="bodyBold">Notifications</ThemedText>
-        <ThemedText font="small" color={errorMessage === undefined ? 'textSecondary' : 'danger'}>
-          {errorMessage ?? 'New tasks, and nets that need attention'}
+      <View style={styles.titleRow}>
+        <ThemedText font="bodyBold" style={styles.title}>
+          Notifications
         </ThemedText>
+        {/* The whole row is the control, because a switch alone is too small for a wet thumb. */}
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={isEnabled}
+            trackColor={{ false: theme.color.inputBorder, true: theme.color.accent }}
+            thumbColor={theme.color.card}
+          />
+        </View>
       </View>
-      {/* The whole row is the control, because a switch alone is too small for a wet thumb. */}
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={isEnabled}
-          trackColor={{ false: theme.color.inputBorder, true: theme.color.accent }}
-          thumbColor={theme.color.card}
-        />
-      </View>
+      <ThemedText font="small" color={errorMessage === undefined ? 'textSecondary' : 'danger'}>
+        {errorMessage ?? 'New tasks, and nets that need attention'}
+      </ThemedText>
     </TouchTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.space.md,
-    paddingVertical: theme.space.md,
-  },
-  text: { flex: 1, gap: 2 },
+  row: { gap: theme.space.xs, paddingVertical: theme.space.md },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexGrow: 1 },
   indicator: { pointerEvents: 'none' },
 });

@@ -7,18 +7,20 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectNotSentCount } from '../store/outbox/notSentSelectors';
 import { selectPendingCount } from '../store/outbox/outboxSlice';
 import { signOut } from '../store/session/sessionThunks';
+import { selectMyOpenShift } from '../store/shifts/shiftSelectors';
 import { selectSyncFailure } from '../store/sync/syncSlice';
 
-/** Warns first when work is only on this phone, or when signing in again would not be possible. */
+/** Warns first of unsent work, of an open shift, and when signing in again would not be possible. */
 export function SignOutButton({ variant }: { variant: 'text' | 'dangerSecondary' }) {
   const dispatch = useAppDispatch();
   const unsentCount = useAppSelector(
     (state) => selectPendingCount(state) + selectNotSentCount(state),
   );
+  const isClockedIn = useAppSelector(selectMyOpenShift) !== undefined;
   const isOffline = useAppSelector(selectSyncFailure) === 'connection';
   const [isConfirming, setIsConfirming] = useState(false);
   const { run, isBusy, errorMessage } = useAsyncAction(() => dispatch(signOut()));
-  const needsWarning = unsentCount > 0 || isOffline;
+  const needsWarning = unsentCount > 0 || isClockedIn || isOffline;
 
   return (
     <>
@@ -48,6 +50,13 @@ export function SignOutButton({ variant }: { variant: 'text' | 'dangerSecondary'
               tone="warning"
               title={`${formatCount(unsentCount, 'change has', 'changes have')} not been sent`}
               message="Your team cannot see this work yet. It stays on this phone for your next sign-in."
+            />
+          )}
+          {isClockedIn && (
+            <Banner
+              tone="warning"
+              title="You are still clocked in"
+              message="Signing out does not end your shift."
             />
           )}
           <ThemedText color="textSecondary">

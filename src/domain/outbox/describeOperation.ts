@@ -1,10 +1,13 @@
 import { findRecordName, type NameSources } from './recordNames';
-import type { Operation } from '../../generated/zod.gen';
+import type { Operation, TaskUpdatePayload } from '../../generated/zod.gen';
 import { EVENT_TYPE_LABELS, QUICK_ACTION_LABELS } from '../labels';
 import type { FarmRecords } from '../records/farmRecords';
 import { findEvent } from '../records/queries';
 
-const OPERATION_LABELS: Record<Exclude<Operation['op'], 'event.create' | 'task.create'>, string> = {
+/** The label of an excluded operation depends on its payload. */
+type FixedLabelOp = Exclude<Operation['op'], 'event.create' | 'task.create' | 'task.update'>;
+
+const OPERATION_LABELS: Record<FixedLabelOp, string> = {
   'site.create': 'New site',
   'site.update': 'Edit site',
   'site.delete': 'Delete site',
@@ -18,12 +21,17 @@ const OPERATION_LABELS: Record<Exclude<Operation['op'], 'event.create' | 'task.c
   'net.archive': 'Archive net',
   'net.restore': 'Restore net',
   'event.void': 'Void entry',
-  'task.update': 'Update task',
   'shift.clock_in': 'Clock in',
   'shift.clock_out': 'Clock out',
   'shift.correct': 'Correct shift',
   'member.update': 'Edit member',
 };
+
+function describeTaskUpdate({ status, assigneeId }: TaskUpdatePayload): string {
+  if (status === 'in_progress') return 'Start task';
+  if (status === 'cancelled') return 'Cancel task';
+  return assigneeId === undefined ? 'Edit task' : 'Reassign task';
+}
 
 function describeAction({ op, payload }: Operation): string {
   switch (op) {
@@ -33,6 +41,8 @@ function describeAction({ op, payload }: Operation): string {
         : EVENT_TYPE_LABELS[payload.type];
     case 'task.create':
       return `New ${EVENT_TYPE_LABELS[payload.type].toLowerCase()} task`;
+    case 'task.update':
+      return describeTaskUpdate(payload);
     default:
       return OPERATION_LABELS[op];
   }

@@ -1,7 +1,9 @@
 import { findRecordName, type NameSources } from './recordNames';
 import type { Operation } from '../../generated/zod.gen';
-import { formatCalendarDate, formatCount, formatDate, formatDateTime } from '../format';
+import { parseCalendarDate } from '../calendarDates';
+import { formatCount, formatDate, formatDateTime } from '../format';
 import { LOCATION_KIND_LABELS, ROLE_LABELS, STATUS_LABELS } from '../labels';
+import { formatDegrees } from '../shifts';
 import { TASK_STATUS_LABELS } from '../tasks';
 
 type KeysOfUnion<Union> = Union extends unknown ? keyof Union : never;
@@ -29,6 +31,8 @@ const createLabelFormatter = (labels: Record<string, string>) => (text: string) 
 const formatKilograms = createUnitFormatter('kg');
 const formatMetres = createUnitFormatter('m');
 const formatDayCount = (text: string) => formatCount(Number(text), 'day');
+const formatDay = (text: string) => formatDate(parseCalendarDate(text));
+const formatCoordinate = (text: string) => formatDegrees(Number(text));
 const formatRecordName = (id: string, sources: NameSources) =>
   findRecordName(sources, id) ?? 'Unknown';
 
@@ -68,7 +72,7 @@ const FIELD_FORMATS: Record<FieldName, FieldFormat> = {
   manufacturer: { label: 'Manufacturer' },
   supplier: { label: 'Supplier' },
   serialNumber: { label: 'Serial number' },
-  purchaseDate: { label: 'Purchase date', formatValue: formatCalendarDate },
+  purchaseDate: { label: 'Purchase date', formatValue: formatDay },
 
   chemical: { label: 'Chemical' },
   dosage: { label: 'Dosage' },
@@ -81,12 +85,12 @@ const FIELD_FORMATS: Record<FieldName, FieldFormat> = {
   },
 
   assigneeId: { label: 'Assigned to', formatValue: formatRecordName },
-  dueDate: { label: 'Due', formatValue: formatCalendarDate },
+  dueDate: { label: 'Due', formatValue: formatDay },
 
-  inAt: { label: 'Clocked in', formatValue: formatDateTime },
-  outAt: { label: 'Clocked out', formatValue: formatDateTime },
-  lat: { label: 'Latitude' },
-  lon: { label: 'Longitude' },
+  inAt: { label: 'Start', formatValue: formatDateTime },
+  outAt: { label: 'Finish', formatValue: formatDateTime },
+  lat: { label: 'Latitude', formatValue: formatCoordinate },
+  lon: { label: 'Longitude', formatValue: formatCoordinate },
   locationDenied: {
     label: 'Location permission',
     formatValue: createLabelFormatter({ true: 'Denied', false: 'Allowed' }),

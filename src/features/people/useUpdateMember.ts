@@ -7,9 +7,9 @@ import { enqueueOperation } from '../../store/outbox/outboxThunks';
 export function useUpdateMember(onSaved: () => void) {
   const dispatch = useAppDispatch();
   const confirmSaved = useConfirmSaved();
-  return useAsyncAction(async (payload: MemberUpdatePayload, confirmation: string) => {
+  return useAsyncAction(async (payload: MemberUpdatePayload, savedMessage: string) => {
     await dispatch(enqueueOperation({ op: 'member.update', payload }));
-    confirmSaved(confirmation);
+    confirmSaved(savedMessage);
     onSaved();
   });
 }

@@ -47,7 +47,10 @@ it.each<[string, OperationInput]>([
       payload: { id, netId, type: 'wash', assigneeId: TEST_IDS.workshop, dueDate: '2027-03-15' },
     },
   ],
-  ['Update task · N-001', { op: 'task.update', payload: { id: task.id } }],
+  ['Start task · N-001', { op: 'task.update', payload: { id: task.id, status: 'in_progress' } }],
+  ['Cancel task · N-001', { op: 'task.update', payload: { id: task.id, status: 'cancelled' } }],
+  ['Reassign task · N-001', { op: 'task.update', payload: { id: task.id, assigneeId: id } }],
+  ['Edit task · N-001', { op: 'task.update', payload: { id: task.id, dueDate: '2027-03-15' } }],
   ['Clock in', { op: 'shift.clock_in', payload: { id, at, locationDenied: true } }],
   [
     'Correct shift · Dag Eriksen',

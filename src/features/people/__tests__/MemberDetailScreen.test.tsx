@@ -1,15 +1,13 @@
-import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
 
-import { screen, waitFor } from '@testing-library/react-native';
-
+import { expectServerMember, updateMember } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { createFarmTask } from '../../../../tests/support/farmTasks';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
 import { chooseOption, openFromMore, pressButton } from '../../../../tests/support/userActions';
-import type { Member, Role } from '../../../generated/zod.gen';
-
-type MemberChanges = Partial<Pick<Member, 'role' | 'active'>>;
+import type { Role } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 let farm: TestFarm;
@@ -25,29 +23,8 @@ async function openMember(role: Role) {
   return phone;
 }
 
-function sendMemberUpdate(role: Role, changes: MemberChanges): Promise<void> {
-  const payload = { id: farm.members[role].id, ...changes };
-  return farm.sendOperations('manager', [{ op: 'member.update', payload }]);
-}
-
 async function assignInspectionToDiver(): Promise<void> {
-  const { id: netId } = await farm.createNet();
-  const task = {
-    id: randomUUID(),
-    netId,
-    assigneeId: farm.members.diver.id,
-    dueDate: '2027-03-15',
-  };
-  await farm.sendOperations('manager', [
-    { op: 'task.create', payload: { ...task, type: 'inspection' } },
-  ]);
-}
-
-async function expectStoredDiver(expected: MemberChanges): Promise<void> {
-  await waitFor(async () => {
-    const { members } = await farm.pullRecords();
-    expect(members.get(farm.members.diver.id)).toMatchObject(expected);
-  });
+  await createFarmTask(farm, { netId: (await farm.createNet()).id });
 }
 
 async function changeRoleToLogistics(): Promise<void> {
@@ -61,7 +38,7 @@ it("changes a member's role", async () => {
 
   await changeRoleToLogistics();
 
-  await expectStoredDiver({ role: 'logistics' });
+  await expectServerMember(farm, 'diver', { role: 'logistics' });
 });
 
 it('marks a change made without a connection as pending', async () => {
@@ -108,21 +85,21 @@ it('deactivates a member', async () => {
   await pressButton('Deactivate account');
   await pressButton('Deactivate');
 
-  await expectStoredDiver({ active: false });
+  await expectServerMember(farm, 'diver', { active: false });
 });
 
 it('reactivates a member', async () => {
-  await sendMemberUpdate('diver', { active: false });
+  await updateMember(farm, 'diver', { active: false });
   await openMember('diver');
 
   await pressButton('Reactivate account');
   await pressButton('Reactivate');
 
-  await expectStoredDiver({ active: true });
+  await expectServerMember(farm, 'diver', { active: true });
 });
 
 it('protects the last active manager, and says why', async () => {
-  await sendMemberUpdate('workshop', { role: 'manager', active: false });
+  await updateMember(farm, 'workshop', { role: 'manager', active: false });
 
   await openMember('manager');
 
@@ -132,7 +109,7 @@ it('protects the last active manager, and says why', async () => {
 });
 
 it('closes People for a manager who hands over and changes their own role', async () => {
-  await sendMemberUpdate('workshop', { role: 'manager' });
+  await updateMember(farm, 'workshop', { role: 'manager' });
   await openMember('manager');
 
   await changeRoleToLogistics();
@@ -141,7 +118,7 @@ it('closes People for a manager who hands over and changes their own role', asyn
 });
 
 it('signs out a manager who hands over and deactivates their own account', async () => {
-  await sendMemberUpdate('workshop', { role: 'manager' });
+  await updateMember(farm, 'workshop', { role: 'manager' });
   await openMember('manager');
 
   await pressButton('Deactivate account');

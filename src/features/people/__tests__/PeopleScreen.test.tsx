@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { submitInvitation, submitInvitationCode } from '../../../../tests/support/accountActions';
+import {
+  submitInvitation,
+  submitInvitationCode,
+  updateMember,
+} from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { createPhone, renderApp, renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { createAccountFields } from '../../../../tests/support/testFarm';
-import { openFromMore, pressButton } from '../../../../tests/support/userActions';
+import { chooseOption, openFromMore, pressButton } from '../../../../tests/support/userActions';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 
@@ -28,8 +32,7 @@ async function openPendingInvitation() {
 it('lists each member with their role and state', async () => {
   const { farm } = await openPeople();
 
-  const payload = { id: farm.members.logistics.id, active: false };
-  await farm.sendOperations('manager', [{ op: 'member.update', payload }]);
+  await updateMember(farm, 'logistics', { active: false });
 
   await screen.findByRole('button', { name: 'Lars Moen, Logistics, Deactivated' });
   expect(screen.getByRole('button', { name: 'Maren Holm (you), Site manager' })).toBeOnTheScreen();
@@ -43,6 +46,15 @@ it('explains each role when inviting', async () => {
 
   expect(await screen.findAllByRole('radio')).toHaveLength(4);
   expect(screen.getByRole('radio', { name: 'Logistics, Moves and stores nets' })).toBeOnTheScreen();
+});
+
+it('names the chosen role below the email field', async () => {
+  await openPeople();
+  await pressButton('Invite someone');
+
+  await chooseOption(/^Logistics/);
+
+  expect(await screen.findByText(/to join as Logistics/)).toBeOnTheScreen();
 });
 
 it('lists a sent invitation with its role and expiry', async () => {

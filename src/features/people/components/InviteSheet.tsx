@@ -9,6 +9,7 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
 import { InputGroup } from '../../../components/ui';
 import { emailField } from '../../../domain/accountFields';
+import { ROLE_LABELS } from '../../../domain/labels';
 import { zRole } from '../../../generated/zod.gen';
 import { useAppDispatch } from '../../../store/hooks';
 import { sendInvitation } from '../../../store/session/accountThunks';
@@ -39,7 +40,8 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         {...EMAIL_INPUT_PROPS}
         control={form.control}
         name="email"
-        hint="They get a code that lasts 7 days."
+        // The keyboard covers the role options, but not the Send button.
+        hint={`They get a code to join as ${ROLE_LABELS[roleField.value]}. It lasts 7 days.`}
         autoComplete="off"
         returnKeyType="done"
       />

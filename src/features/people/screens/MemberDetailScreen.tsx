@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import { MemberSummary } from '../../../components/members/MemberSummary';
+import { PENDING_BADGE } from '../../../components/pendingBadge';
 import {
   Badge,
   BadgeRow,
@@ -51,7 +52,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
         <KeyValueRow label="Role" value={ROLE_LABELS[member.role]} />
         <KeyValueRow label="Account">
           <BadgeRow>
-            {isPending && <Badge label="Pending" tone="warning" icon="cloud-upload-outline" />}
+            {isPending && <Badge {...PENDING_BADGE} />}
             {member.active ? (
               <Badge label="Active" tone="success" icon="checkmark-circle-outline" />
             ) : (

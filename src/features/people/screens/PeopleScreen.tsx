@@ -2,28 +2,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
-import { useNow } from '../../../components/hooks/useNow';
 import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshControl';
-import { MemberAvatar } from '../../../components/members/MemberAvatar';
-import {
-  Banner,
-  Button,
-  CardList,
-  EmptyView,
-  IconCircle,
-  SectionHeading,
-} from '../../../components/ui';
+import { Banner, Button, CardList, EmptyView, SectionHeading } from '../../../components/ui';
 import { formatCount } from '../../../domain/format';
-import { describeInvitationExpiry, isInvitationExpired } from '../../../domain/invitations';
-import { ROLE_LABELS } from '../../../domain/labels';
-import type { Invitation, Member } from '../../../generated/zod.gen';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useAppSelector, useSession } from '../../../store/hooks';
+import type { Invitation } from '../../../generated/zod.gen';
+import { useAppSelector } from '../../../store/hooks';
 import { selectSyncFailure } from '../../../store/sync/syncSlice';
 import { theme } from '../../../theme/theme';
+import { InvitationCard } from '../components/InvitationCard';
 import { InviteSheet } from '../components/InviteSheet';
+import { MemberCard } from '../components/MemberCard';
 import { PendingInvitationSheet } from '../components/PendingInvitationSheet';
-import { PersonCard } from '../components/PersonCard';
 import {
   selectActiveMemberCount,
   selectPeopleListItems,
@@ -53,43 +42,20 @@ function NoCrewView() {
   );
 }
 
-export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
-  const session = useSession();
+export function PeopleScreen() {
   const items = useAppSelector(selectPeopleListItems);
   const activeMemberCount = useAppSelector(selectActiveMemberCount);
   const isOffline = useAppSelector(selectSyncFailure) === 'connection';
-  const now = useNow();
   const refreshControl = useSyncRefreshControl();
   const [isInviting, setIsInviting] = useState(false);
   const [openInvitation, setOpenInvitation] = useState<Invitation>();
   const personCount = items.filter(({ kind }) => kind !== 'heading').length;
 
-  const renderInvitation = (invitation: Invitation) => (
-    <PersonCard
-      avatar={
-        <IconCircle
-          icon="mail-outline"
-          tone={isInvitationExpired(invitation, now) ? 'danger' : 'warning'}
-        />
-      }
-      title={invitation.email}
-      details={[ROLE_LABELS[invitation.role], describeInvitationExpiry(invitation, now)]}
-      onPress={() => setOpenInvitation(invitation)}
-    />
-  );
-
-  const renderMember = (member: Member) => (
-    <PersonCard
-      avatar={<MemberAvatar member={member} />}
-      title={member.id === session.member.id ? `${member.name} (you)` : member.name}
-      details={[ROLE_LABELS[member.role], ...(member.active ? [] : ['Deactivated'])]}
-      onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
-    />
-  );
-
   const renderItem = ({ item }: { item: PeopleListItem }) => {
     if (item.kind === 'heading') return <SectionHeading title={item.title} />;
-    return item.kind === 'member' ? renderMember(item.member) : renderInvitation(item.invitation);
+    if (item.kind === 'member') return <MemberCard member={item.member} />;
+    const { invitation } = item;
+    return <InvitationCard invitation={invitation} onPress={() => setOpenInvitation(invitation)} />;
   };
 
   return (
@@ -127,5 +93,5 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingTop: theme.space.lg },
+  banner: { paddingTop: theme.space.md },
 });

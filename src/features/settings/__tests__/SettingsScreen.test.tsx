@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { submitSignIn } from '../../../../tests/support/accountActions';
+import { expectServerMember, submitSignIn } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { createFarmShift } from '../../../../tests/support/farmShifts';
 import { createPhone, renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { storeOutbox } from '../../../../tests/support/storeOutbox';
@@ -35,13 +36,6 @@ async function openSettingsWithPendingName() {
   return phone;
 }
 
-async function expectStoredName(expected: string): Promise<void> {
-  await waitFor(async () => {
-    const { members } = await farm.pullRecords();
-    expect(members.get(farm.members.diver.id)?.name).toBe(expected);
-  });
-}
-
 it('shows the profile, the organisation, the notification toggle and the version', async () => {
   const { appVersion } = await openSettings();
 
@@ -63,7 +57,7 @@ describe('name', () => {
 
     await submitName(' Dag Åsen ');
 
-    await expectStoredName('Dag Åsen');
+    await expectServerMember(farm, 'diver', { name: 'Dag Åsen' });
   });
 
   it('refuses a blank one', async () => {
@@ -130,6 +124,15 @@ describe('sign-out', () => {
     expect(await screen.findByText(/need a connection to sign in again/)).toBeOnTheScreen();
   });
 
+  it('warns about an open shift', async () => {
+    await createFarmShift(farm, 'diver', { inAt: new Date() });
+    await openSettings();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('You are still clocked in')).toBeOnTheScreen();
+  });
+
   it('warns about pending work', async () => {
     await openSettingsWithPendingName();
 
@@ -159,6 +162,6 @@ describe('sign-out', () => {
 
     await submitSignIn(farm.members.diver);
 
-    await expectStoredName('Dag Åsen');
+    await expectServerMember(farm, 'diver', { name: 'Dag Åsen' });
   });
 });

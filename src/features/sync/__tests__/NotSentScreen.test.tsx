@@ -99,6 +99,15 @@ it('says that an entry retried without a connection is waiting', async () => {
   expect(await screen.findByText(/^1 change is waiting to be sent/)).toBeOnTheScreen();
 });
 
+it('says when a retry cannot be stored', async () => {
+  await openRefusedTreatments();
+  phone.storage.isFull = true;
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+});
+
 it('keeps an entry when the discard is not confirmed', async () => {
   await openRefusedTreatments();
 

@@ -60,5 +60,5 @@ export function ConflictNotice() {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
-  conflict: { gap: theme.space.xs, marginTop: theme.space.lg },
+  conflict: { gap: theme.space.sm, marginTop: theme.space.lg },
 });

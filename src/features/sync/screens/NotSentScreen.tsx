@@ -69,16 +69,19 @@ export function NotSentScreen() {
     );
   }
 
-  const footer = entries.length > 0 && (
+  const hasSeveralEntries = entries.length > 1;
+  const footer = (hasSeveralEntries || retry.errorMessage !== undefined) && (
     <>
       {retry.errorMessage !== undefined && <Banner tone="danger" message={retry.errorMessage} />}
-      <Button
-        label="Retry all"
-        icon="refresh-outline"
-        isLarge
-        isBusy={retry.isBusy}
-        onPress={() => retry.run(entries)}
-      />
+      {hasSeveralEntries && (
+        <Button
+          label="Retry all"
+          icon="refresh-outline"
+          isLarge
+          isBusy={retry.isBusy}
+          onPress={() => retry.run(entries)}
+        />
+      )}
     </>
   );
   return (
@@ -108,5 +111,5 @@ export function NotSentScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: theme.space.md, paddingTop: theme.space.lg, paddingBottom: theme.space.md },
+  header: { gap: theme.space.md, paddingVertical: theme.space.md },
 });
