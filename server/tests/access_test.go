@@ -46,6 +46,17 @@ func describeOutcome(t *testing.T, response apitest.Response) string {
 	return fmt.Sprintf("%d %s", response.Status, apitest.Decode[domain.Error](t, response).Code)
 }
 
+// describeBatchOutcome is describeOutcome for operation in a batch of its own.
+func describeBatchOutcome(t *testing.T, caller apitest.Client, operation object) string {
+	t.Helper()
+	response := caller.Post(t, "/outbox/batch", object{"operations": []object{operation}})
+	if response.Status != 200 {
+		return describeOutcome(t, response)
+	}
+	result := apitest.Decode[struct{ Results apitest.BatchResults }](t, response).Results[0]
+	return strings.TrimSpace(fmt.Sprintf("%d %s", result.Status, result.Code))
+}
+
 // outcomes holds the expected outcome for each caller, with everyoneElse for those not listed.
 type outcomes map[string]string
 
@@ -79,14 +90,19 @@ func TestOperationAccess(t *testing.T) {
 			expected[string(role)] = "200"
 		}
 		for callerName, caller := range callers {
-			t.Run(testCase.getName()+"/"+callerName, func(t *testing.T) {
-				owner := caller
-				if caller.OrgID == "" || callerName == deactivatedManager {
-					owner = farm.Manager
-				}
+			owner := caller
+			if caller.OrgID == "" || callerName == deactivatedManager {
+				owner = farm.Manager
+			}
+			t.Run(testCase.getName()+"/"+callerName+"/alone", func(t *testing.T) {
 				operation := apitest.NewOperation(testCase.op, testCase.buildPayload(fixture{farm, t, owner}))
 
 				expect.Equal(t, expected.getExpected(callerName), describeOutcome(t, caller.Push(t, operation)))
+			})
+			t.Run(testCase.getName()+"/"+callerName+"/in a batch", func(t *testing.T) {
+				operation := apitest.NewOperation(testCase.op, testCase.buildPayload(fixture{farm, t, owner}))
+
+				expect.Equal(t, expected.getExpected(callerName), describeBatchOutcome(t, caller, operation))
 			})
 		}
 	}

@@ -72,6 +72,24 @@ func TestAPullDuringASlowWriteDoesNotSkipIt(t *testing.T) {
 	expect.Equal(t, []string{slowNetID, fastNetID}, actual)
 }
 
+func TestADeactivationAppliesToAWriteThatWasWaitingForTheLock(t *testing.T) {
+	t.Parallel()
+	farm := apitest.StartFarm(t)
+	sender := farm.AddMember(t, domain.RoleManager).WithServer(farm.Server.StartInstance(t))
+	netID := farm.AddNet(t, nil)
+	deactivation := apitest.NewOperation("member.update", object{"id": sender.MemberID, "active": false})
+	release := farm.Server.LockNet(t, netID)
+	waitForDeactivation := farm.Manager.StartPost(t, "/outbox/batch", object{"operations": []object{newWash(netID, 1), deactivation}})
+	farm.Server.WaitForBlockedWrites(t, 1)
+	waitForWrite := sender.StartPost(t, "/outbox/batch", object{"operations": []object{newSiteOperation("South site")}})
+	farm.Server.WaitForBlockedWrites(t, 2)
+
+	release()
+
+	waitForDeactivation().ExpectStatus(t, 200)
+	waitForWrite().ExpectError(t, 403, domain.CodeMemberDeactivated)
+}
+
 func TestAnOperationSentToTwoInstancesAlertsOnce(t *testing.T) {
 	t.Parallel()
 	farm := apitest.StartFarm(t)

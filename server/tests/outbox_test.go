@@ -47,6 +47,13 @@ func TestARepeatedOperation(t *testing.T) {
 		expect.Equal(t, expected, actual)
 	})
 
+	t.Run("from another member does not get the first one's outcome", func(t *testing.T) {
+		farm, operation := server.CreateFarm(t), newSiteOperation("South site")
+		farm.AddMember(t, domain.RoleDiver).Push(t, operation).ExpectStatus(t, 403)
+
+		expect.Equal(t, 1, len(farm.Manager.Apply(t, operation).Sites))
+	})
+
 	t.Run("gets its stored outcome before validation", func(t *testing.T) {
 		manager, operation := server.CreateFarm(t).Manager, newSiteOperation("South site")
 		manager.Apply(t, operation)

@@ -158,6 +158,7 @@ func TestAnInvalidOperationNamesItsFieldAndStoresNothing(t *testing.T) {
 		"chemical":       apitest.NewEvent(netID, domain.EventWash, object{"chemical": "Copper oxide"}),
 		"statusAction":   apitest.NewEvent(netID, domain.EventScan, object{"statusAction": "deploy"}),
 		"toLocationId":   apitest.NewEvent(netID, domain.EventStatusChange, object{"statusAction": "mark_dirty", "toLocationId": farm.CageID}),
+		"lat":            newClockIn(object{"locationDenied": false, "lon": 8.7}),
 		"lon":            newClockIn(object{"locationDenied": false, "lat": 63.7}),
 		"locationDenied": newClockIn(object{"locationDenied": true, "lat": 63.7, "lon": 8.7}),
 	}

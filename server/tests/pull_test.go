@@ -24,6 +24,12 @@ func TestAPull(t *testing.T) {
 		expect.Equal(t, pull.Page{Cursor: cursor, ServerTime: page.ServerTime}, page)
 	})
 
+	t.Run("with no changes is under 1 KB", func(t *testing.T) {
+		body := manager.Get(t, "/sync?since="+manager.Pull(t, "").Cursor).Body
+
+		expect.Equal(t, true, len(body) < 1000)
+	})
+
 	t.Run("in small pages returns each row of one transaction once", func(t *testing.T) {
 		var eventIDs []string
 		pageCount := 0

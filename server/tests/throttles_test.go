@@ -77,6 +77,18 @@ func TestTheSixthCodeRequestForAnEmailIsThrottled(t *testing.T) {
 	server.Post(t, "/auth/email-codes", object{"email": email}).ExpectError(t, 429, domain.CodeRateLimited)
 }
 
+func TestThe101stInvitationOfAnOrganisationIsThrottled(t *testing.T) {
+	t.Parallel()
+	manager, email := apitest.StartFarm(t).Manager, apitest.NewEmail()
+	for range 100 {
+		manager.Invite(t, email, domain.RoleDiver)
+	}
+
+	response := manager.Post(t, "/invitations", object{"email": apitest.NewEmail(), "role": "diver"})
+
+	response.ExpectError(t, 429, domain.CodeRateLimited)
+}
+
 func TestResponsesDoNotRevealWhichEmailsHaveAccounts(t *testing.T) {
 	t.Parallel()
 	farm := apitest.StartFarm(t)

@@ -26,7 +26,11 @@ func CreateDatabase(t *testing.T) string {
 	_, err := conn.Exec(t.Context(), "CREATE DATABASE "+name)
 	expect.NoError(t, err)
 	t.Cleanup(func() {
-		_, err := conn.Exec(context.WithoutCancel(t.Context()), "DROP DATABASE "+name+" WITH (FORCE)")
+		ctx := context.WithoutCancel(t.Context())
+		// WITH (FORCE) fails for an ordinary role while an autovacuum worker is in the database.
+		_, err := conn.Exec(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
+		expect.NoError(t, err)
+		_, err = conn.Exec(ctx, "DROP DATABASE "+name)
 		expect.NoError(t, err)
 	})
 	return getDatabaseURL(t, name)
@@ -66,6 +70,12 @@ func Connect(t *testing.T, databaseURL string) *pgx.Conn {
 	}
 	t.Cleanup(func() { expect.NoError(t, conn.Close(context.WithoutCancel(t.Context()))) })
 	return conn
+}
+
+// getInstanceDatabaseURL lifts the lock timeout, which a write under LockNet could reach on a busy machine.
+func (e Environment) getInstanceDatabaseURL(t *testing.T) string {
+	t.Helper()
+	return SetURLParameter(t, e.DatabaseURL, "lock_timeout", "0")
 }
 
 // LockNet stalls any write to net netID in the middle of its transaction, until release is called.

@@ -33,7 +33,7 @@ func (e Environment) StartProcess(t *testing.T, binaryPath string) (*Server, *os
 	log := newLogBuffer(t)
 	command := exec.CommandContext(t.Context(), binaryPath)
 	command.Env = []string{
-		"DATABASE_URL=" + e.DatabaseURL,
+		"DATABASE_URL=" + e.getInstanceDatabaseURL(t),
 		"JWT_SECRET=" + Secret,
 		"SMTP_URL=" + e.Mail.URL,
 		"MAIL_FROM=" + mailFrom,

@@ -58,7 +58,7 @@ func (e Environment) StartInstance(t *testing.T, options ...Option) *Server {
 	t.Helper()
 	log := newLogBuffer(t)
 	config := app.Config{
-		DatabaseURL:           e.DatabaseURL,
+		DatabaseURL:           e.getInstanceDatabaseURL(t),
 		JWTSecret:             Secret,
 		SMTPURL:               e.Mail.URL,
 		MailFrom:              mailFrom,

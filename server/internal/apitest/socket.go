@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"context"
+	"net/http"
 	"testing"
 
 	"github.com/coder/websocket"
@@ -18,8 +19,10 @@ type Socket struct {
 // OpenSocket connects without sending a token.
 func (c Client) OpenSocket(t *testing.T) Socket {
 	t.Helper()
+	// Behind a proxy, a phone's Origin differs from the Host that the server sees.
+	options := &websocket.DialOptions{HTTPHeader: http.Header{"Origin": {"https://netloft.example.test"}}}
 	//nolint:bodyclose // Dial owns the response body.
-	conn, _, err := websocket.Dial(t.Context(), "ws://"+c.Address+"/sync/notifications", nil)
+	conn, _, err := websocket.Dial(t.Context(), "ws://"+c.Address+"/sync/notifications", options)
 	expect.NoError(t, err)
 	// Closing as the test ends spares the server's shutdown a wait for the close handshake.
 	context.AfterFunc(t.Context(), func() { _ = conn.CloseNow() })

@@ -51,7 +51,7 @@ func Run(ctx context.Context, config Config) error {
 		return err
 	}
 	defer store.Close()
-	parts, err := wireComponents(config, store, sender)
+	components, err := wireComponents(config, store, sender)
 	if err != nil {
 		return err
 	}
@@ -64,20 +64,20 @@ func Run(ctx context.Context, config Config) error {
 	// The workers outlive ctx, so that they keep running while the last requests finish.
 	workerCtx, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
 	var workers sync.WaitGroup
-	workers.Go(func() { parts.feed.Run(workerCtx) })
-	for _, job := range parts.jobs {
+	workers.Go(func() { components.feed.Run(workerCtx) })
+	for _, job := range components.jobs {
 		workers.Go(func() { job.Repeat(workerCtx, config.JobInterval, config.Logger) })
 	}
 
-	err = serveHTTP(ctx, listener, parts.api, config.Logger)
+	err = serveHTTP(ctx, listener, components.api, config.Logger)
 	stopWorkers()
-	parts.api.CloseSockets()
+	components.api.CloseSockets()
 	workers.Wait()
 	return err
 }
 
-func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
-	server := &http.Server{
+func newHTTPServer(handler http.Handler, logger *slog.Logger) *http.Server {
+	return &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: 10 * time.Second,
 		ReadTimeout:       30 * time.Second,
@@ -86,6 +86,10 @@ func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler,
 		MaxHeaderBytes:    16 << 10,
 		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
 	}
+}
+
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
+	server := newHTTPServer(handler, logger)
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 	select {

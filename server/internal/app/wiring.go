@@ -16,13 +16,13 @@ import (
 // mailWorkerCount keeps one slow SMTP exchange from delaying everyone's codes.
 const mailWorkerCount = 2
 
-type components struct {
+type serverComponents struct {
 	api  *httpapi.API
 	feed *changefeed.Feed
 	jobs []jobs.Job
 }
 
-func wireComponents(config Config, store *postgres.Store, sender *mail.Sender) (components, error) {
+func wireComponents(config Config, store *postgres.Store, sender *mail.Sender) (serverComponents, error) {
 	gateway := push.SyncGateway{}
 	feed := changefeed.NewFeed(store, config.Logger)
 	mailTrigger := jobs.NewTrigger()
@@ -35,7 +35,7 @@ func wireComponents(config Config, store *postgres.Store, sender *mail.Sender) (
 		OnMailQueued:          mailTrigger.Fire,
 	})
 	if err != nil {
-		return components{}, err
+		return serverComponents{}, err
 	}
 	api, err := httpapi.New(httpapi.Config{
 		Store: store,
@@ -54,7 +54,7 @@ func wireComponents(config Config, store *postgres.Store, sender *mail.Sender) (
 		TrustedProxies: config.TrustedProxies,
 	})
 	if err != nil {
-		return components{}, err
+		return serverComponents{}, err
 	}
 
 	mailer := jobs.Mailer{
@@ -72,5 +72,5 @@ func wireComponents(config Config, store *postgres.Store, sender *mail.Sender) (
 	for range mailWorkerCount {
 		scheduledJobs = append(scheduledJobs, jobs.Job{Name: "mail", Run: mailer.SendQueuedMail, Trigger: mailTrigger})
 	}
-	return components{api: api, feed: feed, jobs: scheduledJobs}, nil
+	return serverComponents{api: api, feed: feed, jobs: scheduledJobs}, nil
 }

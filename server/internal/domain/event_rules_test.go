@@ -155,12 +155,26 @@ func TestAnUnversionedEventIgnoresTheVersionAndLeavesTheNetAlone(t *testing.T) {
 	}
 }
 
-func TestTheRoleIsCheckedBeforeTheVersionAndTheVersionBeforeTheRules(t *testing.T) {
-	farm := createTestFarm(StatusDeployed)
+func TestTheRoleIsCheckedBeforeTheVersion(t *testing.T) {
 	staleWash := Operation{Payload: newEvent(EventWash, now), Version: new(7)}
 
-	expect.Equal(t, CodeForbidden, getOutcome(farm, RoleDiver, staleWash))
-	expect.Equal(t, CodeVersionConflict, getOutcome(farm, RoleWorkshop, staleWash))
+	expect.Equal(t, CodeForbidden, getOutcome(createTestFarm(StatusDirty), RoleDiver, staleWash))
+}
+
+func TestTheVersionIsCheckedBeforeTheRules(t *testing.T) {
+	staleWash := Operation{Payload: newEvent(EventWash, now), Version: new(7)}
+
+	expect.Equal(t, CodeVersionConflict, getOutcome(createTestFarm(StatusDeployed), RoleWorkshop, staleWash))
+}
+
+func TestAHistoryOnlyMoveNeedsALocationThatOnceExisted(t *testing.T) {
+	for locationID, expected := range map[string]ErrorCode{"warehouse": accepted, "unknown": CodeLocationNotFound} {
+		farm, move := createTestFarm(StatusClean), newMove(locationID, now)
+		move.IsHistoryOnly = true
+		applyAll(t, farm, &LocationDelete{ID: "warehouse"})
+
+		expect.Equal(t, expected, sendAs(farm, RoleLogistics, move))
+	}
 }
 
 func TestTheStoredEventTime(t *testing.T) {

@@ -25,22 +25,3 @@ func (p *MemberUpdate) apply(c ruleContext) (Records, error) {
 	}
 	return Records{Members: []Member{member}}, nil
 }
-
-// CheckCanJoin returns an error unless the account may create or join an organisation.
-func (m Member) CheckCanJoin() error {
-	if err := m.CheckActive(); err != nil {
-		return err
-	}
-	if m.OrgID != "" {
-		return Errorf(CodeAlreadyInOrganisation, "member id=%s already belongs to an organisation", m.ID)
-	}
-	return nil
-}
-
-// CheckHasOrganisation returns CodeOrganisationRequired for an account that has joined none.
-func (m Member) CheckHasOrganisation() error {
-	if m.OrgID == "" {
-		return Errorf(CodeOrganisationRequired, "member id=%s belongs to no organisation", m.ID)
-	}
-	return nil
-}

@@ -54,6 +54,30 @@ func TestAnInitialResultBelowTheMinimumBlocksDeploy(t *testing.T) {
 	expect.Equal(t, CodeFailedTest, sendAs(farm, RoleDiver, newStatusChange(ActionDeploy, now)))
 }
 
+func TestAFailedTestStillBlocksDeploy(t *testing.T) {
+	treatment := newEvent(EventTreatment, now)
+	historyOnlyPass := newStrengthTest(70, now)
+	historyOnlyPass.IsHistoryOnly = true
+	cases := map[string][]Payload{
+		"after archive and restore":     {&NetArchive{netReference}, &NetRestore{netReference}},
+		"after storage":                 {newStatusChange(ActionMoveToStorage, now), newStatusChange(ActionRetrieveClean, now), newMove("cage", now)},
+		"after the minimum is removed":  {newNetUpdate(NetFields{MinimumStrengthKg: new(0.0)})},
+		"after an undated initial pass": {newNetUpdate(NetFields{InitialTestResultKg: newNullable(70.0)})},
+		"after a backdated pass":        {newStrengthTest(70, subtractHours(2))},
+		"after a history-only pass, even when a void recomputes the result": {historyOnlyPass, treatment, newVoid(treatment)},
+	}
+	for name, payloads := range cases {
+		t.Run(name, func(t *testing.T) {
+			farm := createTestFarm(StatusDirty)
+			applyAll(t, farm, newStrengthTest(45.5, subtractHours(1)), newEvent(EventWash, now))
+
+			applyAll(t, farm, payloads...)
+
+			expect.Equal(t, CodeFailedTest, sendAs(farm, RoleDiver, newStatusChange(ActionDeploy, now)))
+		})
+	}
+}
+
 func TestUpdatingTheLocationRecordsAMoveWithTheOperationsID(t *testing.T) {
 	farm := createTestFarm(StatusClean)
 

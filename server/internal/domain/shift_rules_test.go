@@ -48,6 +48,12 @@ func TestAShiftCannotBeClosedTwice(t *testing.T) {
 	expect.Equal(t, CodeShiftAlreadyClosed, sendAs(farm, RoleDiver, newClockOut(now)))
 }
 
+func TestClockingInCannotOverwriteAnotherMembersShift(t *testing.T) {
+	clockIn := &ShiftClockIn{ClockFields{ID: "shift", At: now, LocationDenied: new(true)}}
+
+	expect.Equal(t, CodeDuplicateID, sendAs(createFarmWithOpenShift(t), RoleWorkshop, clockIn))
+}
+
 func TestAManagerCannotClockOutAnotherMember(t *testing.T) {
 	expect.Equal(t, CodeForbidden, sendAs(createFarmWithOpenShift(t), RoleManager, newClockOut(now)))
 }

@@ -68,3 +68,10 @@ func TestAnEventCannotBeVoidedTwice(t *testing.T) {
 
 	expect.Equal(t, CodeEventNotVoidable, sendAs(farm, RoleManager, newVoid(wash)))
 }
+
+func TestAnArchivedNetsEventCannotBeVoided(t *testing.T) {
+	farm, wash := createTestFarm(StatusDirty), newEvent(EventWash, now)
+	applyAll(t, farm, wash, &NetArchive{netReference})
+
+	expect.Equal(t, CodeNetArchived, sendAs(farm, RoleManager, newVoid(wash)))
+}

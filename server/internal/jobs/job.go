@@ -5,9 +5,6 @@ import (
 	"context"
 	"log/slog"
 	"time"
-
-	"netloft/server/internal/domain"
-	"netloft/server/internal/postgres"
 )
 
 type Job struct {
@@ -48,17 +45,4 @@ func (j Job) Repeat(ctx context.Context, interval time.Duration, logger *slog.Lo
 		case <-j.Trigger:
 		}
 	}
-}
-
-// Cleaner deletes the rows that have expired.
-type Cleaner struct {
-	Store *postgres.Store
-	Clock domain.Clock
-}
-
-func (c Cleaner) DeleteExpiredRows(ctx context.Context) error {
-	return c.Store.WithTransaction(ctx, func(_ context.Context, tx *postgres.Tx) error {
-		tx.DeleteExpiredRows(c.Clock.Now())
-		return nil
-	})
 }

@@ -22,6 +22,10 @@ const smtpTimeout = 10 * time.Second
 // ErrRecipientRejected marks a failure that an early retry will not overcome.
 var ErrRecipientRejected = errors.New("recipient rejected")
 
+// errInvalidURL leaves the cause out, because that can quote the password.
+var errInvalidURL = errors.New(
+	"SMTP_URL must have the form smtp[s]://[user:password@]host[:port], with the user and password percent-encoded")
+
 var defaultPorts = map[string]string{"smtp": "587", "smtps": "465"}
 
 // Message is a plain-text mail.
@@ -45,12 +49,15 @@ func NewSender(smtpURL, from string) (*Sender, error) {
 	}
 	address, err := url.Parse(smtpURL)
 	if err != nil || address.Hostname() == "" || defaultPorts[address.Scheme] == "" {
-		// The cause is left out because it quotes the password.
-		return nil, errors.New("SMTP_URL must have the form smtp[s]://[user:password@]host[:port]")
+		return nil, errInvalidURL
+	}
+	// After an unencoded "/", "?" or "#" in the password, the user would be dialed as the host.
+	if len(address.Path) > len("/") || address.RawQuery != "" || address.Fragment != "" {
+		return nil, errInvalidURL
 	}
 	port, err := strconv.ParseUint(cmp.Or(address.Port(), defaultPorts[address.Scheme]), 10, 16)
 	if err != nil {
-		return nil, fmt.Errorf("SMTP_URL has an invalid port: %w", err)
+		return nil, errInvalidURL
 	}
 
 	options := []gomail.Option{getTLSOption(address), gomail.WithPort(int(port)), gomail.WithTimeout(smtpTimeout)}

@@ -34,6 +34,9 @@ func TestAnInvalidSMTPURLIsReportedWithoutItsPassword(t *testing.T) {
 		"https://user:hunter2@mail.example.test",
 		"smtp://user:hunter2%@mail.example.test",
 		"smtp://user:hunter2@mail.example.test:99999",
+		"smtp://user:#hunter2@mail.example.test",
+		"smtp://user:?hunter2@mail.example.test",
+		"smtp://user:25/hunter2@mail.example.test",
 	} {
 		_, err := NewSender(smtpURL, "netloft@example.test")
 

@@ -39,8 +39,3 @@ func (tx *Tx) HasOrganisations(ctx context.Context) (bool, error) {
 func (tx *Tx) LockOrganisationSetup() {
 	tx.lockKey("organisation setup")
 }
-
-// lockKey takes an advisory lock until the transaction ends.
-func (tx *Tx) lockKey(key string) {
-	tx.queue(`SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, key)
-}

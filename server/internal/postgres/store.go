@@ -4,19 +4,14 @@ package postgres
 import (
 	"cmp"
 	"context"
-	"embed"
 	"errors"
 	"fmt"
-	"io/fs"
 	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
-	"github.com/pressly/goose/v3"
-	"github.com/pressly/goose/v3/lock"
 	"golang.org/x/sync/semaphore"
 )
 
@@ -33,9 +28,6 @@ var defaultSessionSettings = map[string]string{
 	// A statement that has no index would otherwise get a cost that triggers JIT compilation.
 	"jit": "off",
 }
-
-//go:embed migrations/*.sql
-var migrationFiles embed.FS
 
 type Store struct {
 	pool *pgxpool.Pool
@@ -84,28 +76,9 @@ func registerTypes(typeMap *pgtype.Map) {
 	})
 }
 
-func applyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
-	const lockRetrySeconds, lockRetryCount = 1, 300
-	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(lockRetrySeconds, lockRetryCount))
-	if err != nil {
-		return err
-	}
-	files, err := fs.Sub(migrationFiles, "migrations")
-	if err != nil {
-		return err
-	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, stdlib.OpenDBFromPool(pool), files,
-		goose.WithSessionLocker(locker))
-	if err != nil {
-		return err
-	}
-	_, err = provider.Up(ctx)
-	return errors.Join(err, provider.Close())
-}
-
 // Ping returns ErrUnavailable unless the database answers.
 func (s *Store) Ping(ctx context.Context) error {
-	return s.WithConnection(ctx, func(ctx context.Context, tx *Tx) error {
+	return s.WithConnection(ctx, func(_ context.Context, tx *Tx) error {
 		tx.queue("SELECT 1")
 		return nil
 	})

@@ -24,6 +24,11 @@ func (tx *Tx) queue(sql string, args ...any) *pgx.QueuedQuery {
 	return tx.pending.Queue(sql, args...)
 }
 
+// lockKey takes an advisory lock until the transaction ends.
+func (tx *Tx) lockKey(key string) {
+	tx.queue(`SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, key)
+}
+
 func (tx *Tx) flush(ctx context.Context) error {
 	if tx.pending.Len() == 0 {
 		return nil
