@@ -573,7 +573,7 @@ components:
         deleted: { type: boolean }
     Net:
       type: object
-      required: [id, orgId, code, status, siteId, locationId, testIntervalDays, treatmentIntervalDays, minimumStrengthKg, archived, version, updatedAt]
+      required: [id, orgId, code, status, siteId, locationId, testIntervalDays, treatmentIntervalDays, minimumStrengthKg, archived, version, createdAt, updatedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -606,6 +606,8 @@ components:
         lastTreatmentAt: { $ref: '#/components/schemas/Timestamp' }
         archived: { type: boolean }
         version: { $ref: '#/components/schemas/Version' }
+        # The server's time at net.create. Backdated and offline events can be earlier.
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
     NetEvent:
       type: object

@@ -66,6 +66,7 @@ export function createTestNet(overrides: Partial<Net> = {}): Net {
     minimumStrengthKg: 0,
     archived: false,
     version: 1,
+    createdAt: DEFAULT_TIMESTAMP,
     updatedAt: DEFAULT_TIMESTAMP,
     ...overrides,
   };

@@ -118,6 +118,7 @@ func (p *NetCreate) apply(c ruleContext) (Records, error) {
 		TestIntervalDays:      new(defaultTestIntervalDays),
 		TreatmentIntervalDays: new(defaultTreatmentIntervalDays),
 		Version:               1,
+		CreatedAt:             c.now,
 		UpdatedAt:             c.now,
 	}
 	net, err := p.mergeFields(c, defaults, p.Code)

@@ -19,7 +19,7 @@ func TestANewNetGetsTheDefaults(t *testing.T) {
 
 	expected := Net{
 		ID: "new", Code: "007", Status: StatusClean, SiteID: "sea", LocationID: "cage",
-		TestIntervalDays: new(365), TreatmentIntervalDays: new(180), Version: 1, UpdatedAt: now,
+		TestIntervalDays: new(365), TreatmentIntervalDays: new(180), Version: 1, CreatedAt: now, UpdatedAt: now,
 	}
 	expect.Equal(t, expected, farm.nets["new"])
 }

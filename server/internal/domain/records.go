@@ -91,6 +91,7 @@ type Net struct {
 	LastTreatmentAt       *time.Time `json:"lastTreatmentAt,omitempty"`
 	Archived              bool       `json:"archived"`
 	Version               int        `json:"version"`
+	CreatedAt             time.Time  `json:"createdAt"`
 	UpdatedAt             time.Time  `json:"updatedAt"`
 }
 

@@ -20,6 +20,9 @@ import (
 	"netloft/server/internal/pull"
 )
 
+// gzipLevel makes sync pages smaller than the default does. Higher levels cost more time than they save.
+const gzipLevel = 6
+
 type Config struct {
 	Store         *postgres.Store
 	Auth          *auth.Service
@@ -49,7 +52,7 @@ func New(config Config) (*API, error) {
 	api := &API{config: config}
 	api.socketsCtx, api.cancelSockets = context.WithCancel(context.Background())
 
-	compress, err := gzhttp.NewWrapper(gzhttp.EnableZstd(false))
+	compress, err := gzhttp.NewWrapper(gzhttp.EnableZstd(false), gzhttp.CompressionLevel(gzipLevel))
 	if err != nil {
 		return nil, fmt.Errorf("create gzip middleware: %w", err)
 	}

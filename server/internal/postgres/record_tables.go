@@ -57,6 +57,7 @@ var netsTable = newTable("nets", func(net *domain.Net) []column {
 		{"last_treatment_at", &net.LastTreatmentAt},
 		{"archived", &net.Archived},
 		{"version", &net.Version},
+		{"created_at", &net.CreatedAt},
 		{"updated_at", &net.UpdatedAt},
 	}
 })

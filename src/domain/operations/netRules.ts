@@ -45,6 +45,7 @@ export function createNet(context: RuleContext, payload: NetCreatePayload): Reco
     locationId,
     archived: false,
     version: 1,
+    createdAt: context.now,
     updatedAt: context.now,
   };
   return { nets: [applyFormFields(context, net, fields)] };

@@ -99,6 +99,7 @@ CREATE TABLE nets (
     last_treatment_at       timestamptz,
     archived                boolean NOT NULL,
     version                 integer NOT NULL,
+    created_at              timestamptz NOT NULL,
     updated_at              timestamptz NOT NULL,
     revision                bigint NOT NULL,
     PRIMARY KEY (id, org_id),

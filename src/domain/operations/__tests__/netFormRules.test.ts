@@ -32,6 +32,7 @@ describe('net.create', () => {
       minimumStrengthKg: 0,
       archived: false,
       version: 1,
+      createdAt: NOW,
       updatedAt: NOW,
     });
   });
