@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ServicesContext, useServices } from './components/hooks/useServices';
-import { ICON_FONT, ToastProvider } from './components/ui';
+import { ICON_FONT, ToastProvider, TouchBlockerProvider } from './components/ui';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/Services';
 import { createStore } from './store/createStore';
@@ -41,7 +41,9 @@ function AppContent() {
   return (
     <ErrorBoundary>
       <ToastProvider>
-        <RootNavigator />
+        <TouchBlockerProvider>
+          <RootNavigator />
+        </TouchBlockerProvider>
       </ToastProvider>
     </ErrorBoundary>
   );

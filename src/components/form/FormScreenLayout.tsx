@@ -3,10 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { DISCARD_QUESTION } from './discardQuestion';
 import { useFormSubmit } from './useFormSubmit';
 import { DetailScreenLayout } from '../DetailScreenLayout';
-import { Banner, Button, ThemedText } from '../ui';
+import { Banner, Button, ConfirmationSheet, ThemedText } from '../ui';
 
 interface FormScreenLayoutProps<Values extends FieldValues, Output> {
   title: string;
@@ -64,8 +64,9 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
     <DetailScreenLayout {...headerProps} footer={footer}>
       {children}
       {blockedAction && (
-        <DiscardChangesSheet
-          onDiscard={() => {
+        <ConfirmationSheet
+          {...DISCARD_QUESTION}
+          onConfirm={() => {
             setBlockedAction(undefined);
             navigation.dispatch(blockedAction);
           }}

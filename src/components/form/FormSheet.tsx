@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { DiscardChangesSheet } from './DiscardChangesSheet';
+import { DISCARD_QUESTION } from './discardQuestion';
 import { useFormSubmit } from './useFormSubmit';
 import { ConfirmationSheet } from '../ui';
 
@@ -33,6 +33,17 @@ export function FormSheet<Values extends FieldValues, Output>({
     await onSave(values);
     onClose();
   });
+
+  // The question replaces the form in the same sheet, so that Discard closes only one modal.
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmationSheet
+        {...DISCARD_QUESTION}
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
   return (
     <ConfirmationSheet
       {...sheetProps}
@@ -43,9 +54,6 @@ export function FormSheet<Values extends FieldValues, Output>({
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {children}
-      {isConfirmingDiscard && (
-        <DiscardChangesSheet onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
-      )}
     </ConfirmationSheet>
   );
 }

@@ -34,13 +34,14 @@ export function LocationInput({ status, currentSiteId, ...inputProps }: Location
     );
   const requiredKind = REQUIRED_LOCATION_KINDS[status];
   const kindName = requiredKind ? LOCATION_KIND_LABELS[requiredKind].toLowerCase() : 'location';
+  const advice = inputProps.footerAction ? '' : ' A site manager can add one.';
 
   return (
     <OptionInput
       {...inputProps}
       options={options}
       hint={options.find((option) => option.value === inputProps.value)?.description}
-      emptyMessage={`There is no ${kindName} yet. A site manager can add one.`}
+      emptyMessage={`There is no ${kindName} yet.${advice}`}
     />
   );
 }

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { MAX_HEADER_FONT_SCALE, ThemedText } from './ThemedText';
+import { TouchBlocker, useBlockTouchesOnUnmount } from './TouchBlocker';
 import { useSlideIn } from './useSlideIn';
 import { theme } from '../../theme/theme';
 
@@ -27,11 +28,13 @@ interface SheetProps {
 
 /**
  * A bottom sheet that is open while it is mounted. iOS presents one modal per parent, so render a
- * sheet that opens from another sheet among that sheet's children.
+ * sheet that opens from another sheet among that sheet's children. Never close both in one update:
+ * iOS can then leave the outer one on screen.
  */
 export function Sheet({ title, onClose, children, footer, isScrollable = true }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { slideStyle, isSliding } = useSlideIn();
+  useBlockTouchesOnUnmount();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -67,8 +70,7 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-        {/* Absorbs the second tap of a double tap, which would land on Confirm or Cancel. */}
-        {isSliding && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        {isSliding && <TouchBlocker />}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from './TouchBlocker';
+
 const DISTANCE = 96;
-/** As long as the interval of a double tap. */
-const DURATION_MS = 300;
 
 /** Slides a view up to its position when it mounts. */
 export function useSlideIn() {
@@ -13,7 +13,7 @@ export function useSlideIn() {
   useEffect(() => {
     const animation = Animated.timing(translateY, {
       toValue: 0,
-      duration: DURATION_MS,
+      duration: DOUBLE_TAP_INTERVAL_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: true,
     });

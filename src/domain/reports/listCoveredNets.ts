@@ -8,9 +8,9 @@ import { isEarlier } from '../timestamps';
 
 export type RangeBounds = ReturnType<typeof getRangeBounds>;
 
-/** A net has no creation time, so its earliest date of any kind stands in for one. */
+/** A net can be in use long before it is registered, so any of its dates counts. */
 function hasRecordBefore(net: Net, events: readonly NetEvent[], limitMs: number): boolean {
-  const timestamps = [events[0]?.at, net.initialTestAt, net.initialTreatmentAt];
+  const timestamps = [net.createdAt, events[0]?.at, net.initialTestAt, net.initialTreatmentAt];
   return (
     timestamps.some((timestamp) => timestamp !== undefined && Date.parse(timestamp) < limitMs) ||
     (net.purchaseDate !== undefined && parseCalendarDate(net.purchaseDate).getTime() < limitMs)

@@ -106,6 +106,7 @@ const UNCOMPARED_FIELDS = new Set<string>([
   'siteId',
   'locationId',
   'version',
+  'createdAt',
   'updatedAt',
   'initialTestAt',
   'initialTestResultKg',

@@ -48,19 +48,22 @@ it.each([
 );
 
 describe('a net that started at the site and left after the range', () => {
+  const createdAt = getJuneTimestamp(22);
+
   it.each([
+    { createdAt: getJuneTimestamp(1) },
     { purchaseDate: '2026-01-15' },
     { initialTestAt: getJuneTimestamp(1) },
     { initialTreatmentAt: getJuneTimestamp(1) },
   ])('is covered when %j shows that it existed', (netFields) => {
-    const fixture = createTwoSiteFixture(netFields);
+    const fixture = createTwoSiteFixture({ createdAt, ...netFields });
     moveNet(fixture, OTHER_LOCATION_ID, 25);
 
     expect(isCovered(fixture)).toBe(true);
   });
 
   it('is covered when an event shows that it existed', () => {
-    const fixture = createTwoSiteFixture();
+    const fixture = createTwoSiteFixture({ createdAt });
     fixture.logEvent({ type: 'scan', at: getJuneTimestamp(1) });
     moveNet(fixture, OTHER_LOCATION_ID, 25);
 
@@ -68,7 +71,7 @@ describe('a net that started at the site and left after the range', () => {
   });
 
   it('is left out when all its dates are after the range', () => {
-    const fixture = createTwoSiteFixture({ purchaseDate: '2026-06-21' });
+    const fixture = createTwoSiteFixture({ createdAt, purchaseDate: '2026-06-21' });
     moveNet(fixture, OTHER_LOCATION_ID, 25);
 
     expect(isCovered(fixture)).toBe(false);
