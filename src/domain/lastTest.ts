@@ -1,14 +1,9 @@
-import { findLatestEvent } from './records/queries';
-import { isEarlier } from './timestamps';
+import { findLastLoggedTest } from './operations/lastMaintenance';
 import type { Net, NetEvent } from '../generated/zod.gen';
 
 /** The minimum that the last test was judged by. An initial result follows the current minimum. */
 export function getLastTestMinimumKg(net: Net, events: readonly NetEvent[]): number {
-  const test = findLatestEvent(
-    events,
-    ({ type, at }) => type === 'strength_test' && !isEarlier(at, net.initialTestAt),
-  );
-  return test?.minimumStrengthKg ?? net.minimumStrengthKg;
+  return findLastLoggedTest(net, events)?.minimumStrengthKg ?? net.minimumStrengthKg;
 }
 
 /** Whether the last test passed, but the minimum has since been raised above its result. */

@@ -7,18 +7,27 @@ import { startGoServer } from '../support/servers';
 
 const createFarm = setUpFarmFactory(() => startGoServer({ env: { JOB_INTERVAL: '1s' } }));
 
-it("check 6: a net tested 360 days ago is due soon, and the server's job sends a notification", async () => {
+async function openHomeWithNetTested360DaysAgo() {
   const farm = await createFarm();
   await farm.createNet({
     initialTestAt: subDays(new Date(), 360).toISOString(),
     testIntervalDays: 365,
     treatmentIntervalDays: null,
   });
+  return renderAppAs(farm, 'manager');
+}
 
-  const phone = await renderAppAs(farm, 'manager');
+it('check 6: Home lists a net tested 360 days ago as due soon', async () => {
+  await openHomeWithNetTested360DaysAgo();
 
-  expect(screen.getByRole('heading', { name: 'Due soon (1)' })).toBeVisible();
-  expect(screen.getByRole('button', { name: /^N-001.*Test due in 5 days/ })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Due soon (1)' })).toBeVisible();
+  // 4 days if midnight passes during the test.
+  expect(screen.getByRole('button', { name: /^N-001.*Test due in [45] days/ })).toBeVisible();
+});
+
+it("check 6: the server's job sends a notification about that net", async () => {
+  const phone = await openHomeWithNetTested360DaysAgo();
+
   await waitFor(() =>
     expect(phone.pushGateway.shownNotifications).toMatchObject([
       { kind: 'due_summary', text: '1 net is due soon.' },

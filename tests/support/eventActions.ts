@@ -1,14 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
 import type { TestFarm } from './testFarm';
-import { chooseOption, openTab, pressButton } from './userActions';
+import { chooseOption, pressButton, typeText } from './userActions';
 import type { EventType, NetEvent } from '../../src/generated/zod.gen';
-
-/** Opens the profile of N-001 from the Net list. */
-export async function openDefaultNet(): Promise<void> {
-  await openTab('Nets');
-  await pressButton(/^N-001,/);
-}
 
 /** From a net's profile, opens Log event and chooses the tile with `typeLabel`. */
 export async function startEvent(typeLabel: string): Promise<void> {
@@ -16,8 +10,25 @@ export async function startEvent(typeLabel: string): Promise<void> {
   await chooseOption(typeLabel);
 }
 
+/** From a net's profile, enters a strength test and presses Save. */
+export async function submitStrengthTest(resultText: string): Promise<void> {
+  await startEvent('Strength test');
+  await typeText('Breaking strength', resultText);
+  await pressButton('Save');
+}
+
+/** The workshop member's strength test, sent straight to the server. Returns the event's id. */
+export function createFarmStrengthTest(
+  farm: TestFarm,
+  netId: string,
+  breakingStrengthKg: number,
+  at?: string,
+): Promise<string> {
+  return farm.createEvent('workshop', { netId, type: 'strength_test', breakingStrengthKg, at });
+}
+
 /** Waits until the server has an event of `type`, and returns it. */
-export async function findStoredEvent(farm: TestFarm, type: EventType): Promise<NetEvent> {
+export async function waitForServerEvent(farm: TestFarm, type: EventType): Promise<NetEvent> {
   return waitFor(async () => {
     const { eventsByNetId } = await farm.pullRecords();
     const event = [...eventsByNetId.values()].flat().find((candidate) => candidate.type === type);

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPendingRecordIds } from '../../store/outbox/outboxSlice';
 import { selectLocationsById, selectMembersById, selectNet } from '../../store/selectors';
 import { theme } from '../../theme/theme';
-import { Badge, BadgeRow, IconCircle, ThemedText, TouchTarget } from '../ui';
+import { BadgeList, IconCircle, ThemedText, TouchTarget } from '../ui';
 
 interface EventRowProps {
   event: NetEvent;
@@ -53,13 +53,7 @@ export function EventRow({ event, isNetShown, onPress, style }: EventRowProps) {
         <ThemedText font="small" color="textSecondary">
           {authorAndTime}
         </ThemedText>
-        {badges.length > 0 && (
-          <BadgeRow>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </BadgeRow>
-        )}
+        <BadgeList badges={badges} />
       </View>
     </TouchTarget>
   );

@@ -3,6 +3,7 @@ import { QUICK_ACTION_RULES } from '../../domain/transitions';
 import type { EventType, NetEvent } from '../../generated/zod.gen';
 import type { ToneName } from '../../theme/theme';
 import { EVENT_TYPE_ICONS, QUICK_ACTION_ICONS, STATUS_STYLES } from '../icons';
+import { PENDING_BADGE } from '../pendingBadge';
 import type { BadgeProps, IconName } from '../ui';
 
 const EVENT_TYPE_TONES: Record<EventType, ToneName> = {
@@ -41,6 +42,6 @@ export function listEventBadges(event: NetEvent, isPending: boolean): BadgeProps
   if (event.isFailedTestOverride) {
     badges.push({ label: 'Failed test overridden', tone: 'danger', icon: 'alert-circle-outline' });
   }
-  if (isPending) badges.push({ label: 'Pending', tone: 'warning', icon: 'cloud-upload-outline' });
+  if (isPending) badges.push(PENDING_BADGE);
   return badges;
 }

@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeNextDue } from './describeNextDue';
 import { listFlagBadges } from './netFlagBadges';
 import { StatusBadge } from './StatusBadge';
 import { useNetLocation } from './useNetLocation';
 import { STATUS_LABELS } from '../../domain/labels';
 import type { Net } from '../../generated/zod.gen';
 import { theme } from '../../theme/theme';
-import { Badge, BadgeRow, cardStyles, Icon, ThemedText, TouchTarget } from '../ui';
+import { Badge, BadgeList, cardStyles, Icon, ThemedText, TouchTarget } from '../ui';
 
 interface NetCardProps {
   net: Net;
@@ -16,6 +17,7 @@ interface NetCardProps {
   /** When defined, the card is a checkbox. */
   isSelected?: boolean;
   onPress: (net: Net) => void;
+  onLongPress?: (net: Net) => void;
 }
 
 export const NetCard = memo(function NetCard({
@@ -23,19 +25,22 @@ export const NetCard = memo(function NetCard({
   todayNumber,
   isSelected,
   onPress,
+  onLongPress,
 }: NetCardProps) {
   const { location, locationText } = useNetLocation(net);
   const flagBadges = listFlagBadges(net, location, todayNumber);
   const description = net.name ? `${net.name} · ${locationText}` : locationText;
   const statusLabel = net.archived ? 'Archived' : STATUS_LABELS[net.status];
+  const nextDueText = flagBadges.length === 0 ? describeNextDue(net) : undefined;
+  const flagLabels = flagBadges.map(({ label }) => label);
+  const labelParts = [net.code, statusLabel, description, nextDueText, ...flagLabels];
   return (
     <TouchTarget
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      label={[net.code, statusLabel, description, ...flagBadges.map(({ label }) => label)].join(
-        ', ',
-      )}
+      label={labelParts.filter(Boolean).join(', ')}
       aria-checked={isSelected}
       onPress={() => onPress(net)}
+      onLongPress={onLongPress && (() => onLongPress(net))}
       style={[cardStyles.surface, styles.card, isSelected && styles.selected]}
     >
       {isSelected !== undefined && (
@@ -57,13 +62,12 @@ export const NetCard = memo(function NetCard({
         <ThemedText font="small" color="textSecondary">
           {description}
         </ThemedText>
-        {flagBadges.length > 0 && (
-          <BadgeRow>
-            {flagBadges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </BadgeRow>
+        {nextDueText !== undefined && (
+          <ThemedText font="small" color="textSecondary">
+            {nextDueText}
+          </ThemedText>
         )}
+        <BadgeList badges={flagBadges} />
       </View>
     </TouchTarget>
   );
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: theme.space.sm,
+    rowGap: theme.space.xs,
   },
 });

@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import { LocationKindInput } from './LocationKindInput';
 import { selectNetCounts } from './selectNetCounts';
+import { SiteInput } from './SiteInput';
 import { createTextField } from '../../domain/fieldSchemas';
 import { isNameTaken } from '../../domain/siteContents';
 import {
@@ -20,15 +21,14 @@ import { FormInput } from '../form/FormInput';
 import { FormSheet } from '../form/FormSheet';
 import { useConfirmSaved } from '../hooks/useConfirmSaved';
 import { useServices } from '../hooks/useServices';
-import { OptionInput } from '../ui';
 
 interface LocationFormSheetProps {
   /** The location to edit. Without it, the sheet creates one. */
   location?: SiteLocation;
-  /** A new location's site. Without it, the user chooses. */
-  siteId?: string;
-  /** The kind that is preselected for a new location. */
-  initialKind?: LocationKind;
+  /** Preselected for a new location. */
+  initialSiteId?: string;
+  /** The only kind on offer for a new location. */
+  requiredKind?: LocationKind;
   /** Shown below the fields, inside the form's context. */
   children?: ReactNode;
   /** Called before `onClose`. */
@@ -55,8 +55,8 @@ function createLocationSchema(otherLocations: readonly SiteLocation[]) {
 
 export function LocationFormSheet({
   location,
-  siteId = location?.siteId,
-  initialKind = 'cage',
+  initialSiteId,
+  requiredKind,
   children,
   onSaved,
   onClose,
@@ -71,9 +71,9 @@ export function LocationFormSheet({
   const form = useForm({
     resolver: zodResolver(createLocationSchema(otherLocations)),
     defaultValues: {
-      siteId: siteId ?? onlySite?.id ?? '',
+      siteId: location?.siteId ?? initialSiteId ?? onlySite?.id ?? '',
       name: location?.name ?? '',
-      kind: location?.kind ?? initialKind,
+      kind: location?.kind ?? requiredKind ?? 'cage',
     },
   });
 
@@ -99,15 +99,12 @@ export function LocationFormSheet({
       onSave={saveLocation}
       onClose={onClose}
     >
-      {siteId === undefined && (
+      {!location && !onlySite && (
         <Controller
           control={form.control}
           name="siteId"
           render={({ field, fieldState }) => (
-            <OptionInput
-              label="Site"
-              options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-              emptyMessage="There is no site yet. Add one under Sites & locations."
+            <SiteInput
               value={field.value}
               errorMessage={fieldState.error?.message}
               onChange={field.onChange}
@@ -122,7 +119,8 @@ export function LocationFormSheet({
         render={({ field, fieldState }) => (
           <LocationKindInput
             value={field.value}
-            fixedKind={hasNets ? location?.kind : undefined}
+            fixedKind={hasNets ? location?.kind : requiredKind}
+            hint={hasNets ? 'The type cannot change while this location has nets.' : undefined}
             errorMessage={fieldState.error?.message}
             onChange={field.onChange}
           />

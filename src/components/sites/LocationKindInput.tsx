@@ -8,8 +8,9 @@ import { InputGroup, OptionRow } from '../ui';
 
 interface LocationKindInputProps {
   value: LocationKind;
-  /** The only kind on offer, for a location that has nets. */
+  /** The only kind on offer. */
   fixedKind?: LocationKind;
+  hint?: string;
   errorMessage?: string;
   onChange: (kind: LocationKind) => void;
 }
@@ -17,16 +18,13 @@ interface LocationKindInputProps {
 export function LocationKindInput({
   value,
   fixedKind,
+  hint,
   errorMessage,
   onChange,
 }: LocationKindInputProps) {
   const kinds = fixedKind ? [fixedKind] : zLocationKind.options;
   return (
-    <InputGroup
-      label="Type"
-      hint={fixedKind && 'The type cannot change while this location has nets.'}
-      errorMessage={errorMessage}
-    >
+    <InputGroup label="Type" hint={hint} errorMessage={errorMessage}>
       <View role="radiogroup" style={styles.options}>
         {kinds.map((kind) => (
           <OptionRow

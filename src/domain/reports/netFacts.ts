@@ -1,16 +1,12 @@
 import { NOT_RECORDED } from './reportText';
 import type { NetCondition, ReportFact } from './types';
 import type { Net } from '../../generated/zod.gen';
-import { parseCalendarDate } from '../calendarDates';
-import { formatCount, formatDate } from '../format';
+import { formatCount } from '../format';
 import { STATUS_LABELS } from '../labels';
+import { getIdentityAttributes, getOriginAttributes, type ValuesByLabel } from '../netAttributes';
 
-function listFacts(valuesByLabel: Record<string, string | undefined>): ReportFact[] {
+function listFacts(valuesByLabel: ValuesByLabel): ReportFact[] {
   return Object.entries(valuesByLabel).map(([label, value = NOT_RECORDED]) => ({ label, value }));
-}
-
-function appendUnit(value: number | undefined, unit: string): string {
-  return value === undefined ? NOT_RECORDED : `${value} ${unit}`;
 }
 
 function describeInterval(intervalDays: number | null): string {
@@ -18,24 +14,11 @@ function describeInterval(intervalDays: number | null): string {
 }
 
 export function listIdentityFacts(net: Net): ReportFact[] {
-  return listFacts({
-    Code: net.code,
-    Name: net.name,
-    Tag: net.tagUid === undefined ? 'No tag' : 'Linked',
-    Material: net.material,
-    'Mesh size': appendUnit(net.meshMm, 'mm'),
-    Circumference: appendUnit(net.circumferenceM, 'm'),
-    Depth: appendUnit(net.depthM, 'm'),
-  });
+  return listFacts(getIdentityAttributes(net));
 }
 
 export function listOriginFacts(net: Net): ReportFact[] {
-  return listFacts({
-    Manufacturer: net.manufacturer,
-    Supplier: net.supplier,
-    'Serial number': net.serialNumber,
-    Purchased: net.purchaseDate && formatDate(parseCalendarDate(net.purchaseDate)),
-  });
+  return listFacts(getOriginAttributes(net));
 }
 
 export function listConditionFacts(condition: NetCondition): ReportFact[] {

@@ -1,9 +1,4 @@
-import {
-  CommonActions,
-  StackActions,
-  useNavigation,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { StackActions, useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
@@ -32,7 +27,8 @@ function getNavigationAction(kind: AlertKind, state: RootState, now: Date): Navi
     case 'task_assigned':
       return createTabAction({ screen: 'TaskList' });
     case 'event_not_applied':
-      return CommonActions.navigate('ActivityLog', { isNotAppliedOnly: true });
+      // A new screen, because a log that is already open keeps its own filters.
+      return StackActions.push('ActivityLog', { isNotAppliedOnly: true });
   }
 }
 

@@ -100,4 +100,4 @@ export function createLogEventSchema(net: Net, getNow: () => Date) {
 }
 
 export type LogEventOutput = z.output<ReturnType<typeof createLogEventSchema>>;
-export type LogEventFormApi = UseFormReturn<LogEventValues, unknown, LogEventOutput>;
+export type LogEventFormHandle = UseFormReturn<LogEventValues, unknown, LogEventOutput>;

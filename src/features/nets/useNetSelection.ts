@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { useAndroidBack } from '../../components/hooks/useAndroidBack';
 import type { Net } from '../../generated/zod.gen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -37,6 +38,14 @@ export function useNetSelection() {
     [dispatch, selectedIds],
   );
 
+  const cancelSelection = useCallback(() => {
+    setIsActive(false);
+    dispatch(selectionCleared());
+  }, [dispatch]);
+
+  const isFocused = useIsFocused();
+  useAndroidBack(isActive && isFocused ? cancelSelection : undefined);
+
   return {
     isActive,
     selectedIds,
@@ -44,9 +53,6 @@ export function useNetSelection() {
     toggleNet,
     selectNets: (nets: readonly Net[]) => dispatch(netsSelected(nets.map(({ id }) => id))),
     deselectNets: (nets: readonly Net[]) => dispatch(netsDeselected(nets.map(({ id }) => id))),
-    cancelSelection: () => {
-      setIsActive(false);
-      dispatch(selectionCleared());
-    },
+    cancelSelection,
   };
 }

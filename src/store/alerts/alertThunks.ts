@@ -97,12 +97,9 @@ function scheduleSummaries(member: Member, now: Date, hasServerSummaryToday: boo
     );
     if (changedSummaries.length === 0) return;
     for (const { identifier, at, text } of changedSummaries) {
+      const options = { identifier, kind: 'due_summary' } as const;
       if (text === null) await pushGateway.cancel(identifier);
-      else
-        await pushGateway.schedule(member.id, at.toISOString(), text, {
-          identifier,
-          kind: 'due_summary',
-        });
+      else await pushGateway.schedule(member.id, at.toISOString(), text, options);
     }
     dispatch(
       summariesScheduled(

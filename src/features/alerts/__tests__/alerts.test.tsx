@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createFarmStrengthTest } from '../../../../tests/support/eventActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { createFarmTask } from '../../../../tests/support/farmTasks';
 import { createPhone, renderAppAs, restartApp } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
-import { openFromMore, toggleSwitch } from '../../../../tests/support/userActions';
+import { openFromMore, pressButton, toggleSwitch } from '../../../../tests/support/userActions';
 import type { AlertKind, Role } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
@@ -30,26 +30,14 @@ function waitForNotification(phone: FakeServices, kind: AlertKind) {
   });
 }
 
-async function failTest(farm: TestFarm, code: string) {
-  const net = await farm.createNet({ code, minimumStrengthKg: 60 });
-  await farm.createEvent('workshop', {
-    netId: net.id,
-    type: 'strength_test',
-    breakingStrengthKg: 45,
-  });
+function tapNotification(phone: FakeServices, memberId: string, kind: AlertKind): void {
+  const at = new Date().toISOString();
+  act(() => phone.pushGateway.openNotification({ memberId, kind, at, text: 'Alert text' }));
 }
 
-async function assignTask(farm: TestFarm, role: Role) {
-  const net = await farm.createNet({ code: 'N-100' });
-  const task = {
-    id: randomUUID(),
-    netId: net.id,
-    assigneeId: farm.members[role].id,
-    dueDate: '2099-01-01',
-  };
-  await farm.sendOperations('manager', [
-    { op: 'task.create', payload: { ...task, type: 'inspection' } },
-  ]);
+async function createFailedNet(farm: TestFarm, code: string) {
+  const net = await farm.createNet({ code, minimumStrengthKg: 60 });
+  await createFarmStrengthTest(farm, net.id, 45);
 }
 
 describe('a tapped notification', () => {
@@ -57,7 +45,7 @@ describe('a tapped notification', () => {
     const farm = await createFarm();
     await farm.createNet({ code: 'N-002' });
     const phone = await renderAppWithPushToken(farm, 'manager');
-    await failTest(farm, 'N-001');
+    await createFailedNet(farm, 'N-001');
     const notification = await waitForNotification(phone, 'test_failed');
 
     act(() => phone.pushGateway.openNotification(notification));
@@ -66,10 +54,47 @@ describe('a tapped notification', () => {
     expect(screen.getByRole('button', { name: /^N-00/ })).toHaveAccessibleName(/^N-001/);
   });
 
+  it.each([
+    { initialTestAt: undefined, expected: 'Flag: Due soon' },
+    { initialTestAt: '2020-01-01T12:00:00Z', expected: 'Flag: Overdue' },
+  ])(
+    'opens the Net list with "$expected" for a due summary',
+    async ({ initialTestAt, expected }) => {
+      const farm = await createFarm();
+      await farm.createNet({ initialTestAt });
+      const phone = await renderAppWithPushToken(farm, 'workshop');
+
+      tapNotification(phone, farm.members.workshop.id, 'due_summary');
+
+      expect(await screen.findByRole('button', { name: expected })).toBeVisible();
+    },
+  );
+
+  it('opens the entries that were not applied, also after that filter was cleared', async () => {
+    const farm = await createFarm();
+    const phone = await renderAppWithPushToken(farm, 'manager');
+    tapNotification(phone, farm.members.manager.id, 'event_not_applied');
+    await pressButton('Clear filters');
+    await screen.findByText('0 entries');
+
+    tapNotification(phone, farm.members.manager.id, 'event_not_applied');
+
+    expect(await screen.findByText('0 entries not applied')).toBeOnTheScreen();
+  });
+
+  it('is ignored when it belongs to another member', async () => {
+    const farm = await createFarm();
+    const phone = await renderAppWithPushToken(farm, 'diver');
+
+    tapNotification(phone, farm.members.manager.id, 'task_assigned');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
   it('opens Tasks for a new task', async () => {
     const farm = await createFarm();
     const phone = await renderAppWithPushToken(farm, 'diver');
-    await assignTask(farm, 'diver');
+    await createFarmTask(farm, { netId: (await farm.createNet()).id });
     const notification = await waitForNotification(phone, 'task_assigned');
 
     act(() => phone.pushGateway.openNotification(notification));
@@ -81,17 +106,17 @@ describe('a tapped notification', () => {
 it('does not repeat an alert after a restart', async () => {
   const farm = await createFarm();
   const phone = await renderAppWithPushToken(farm, 'manager');
-  await failTest(farm, 'N-001');
+  await createFailedNet(farm, 'N-001');
   await waitForNotification(phone, 'test_failed');
 
   await restartApp(phone);
-  await failTest(farm, 'N-002');
+  await createFailedNet(farm, 'N-002');
 
   await waitFor(() => expect(phone.pushGateway.shownNotifications.at(-1)?.text).toContain('N-002'));
   expect(phone.pushGateway.shownNotifications).toHaveLength(2);
 });
 
-it('schedules the next 30 mornings while a net is due', async () => {
+it('schedules the summaries of the next 30 days while a net is due', async () => {
   const farm = await createFarm();
   await farm.createNet();
 
@@ -100,22 +125,30 @@ it('schedules the next 30 mornings while a net is due', async () => {
   await waitFor(() => expect(phone.pushGateway.scheduledNotifications).toHaveLength(30));
 });
 
-it('cancels the scheduled mornings once the work is done', async () => {
+it('cancels the scheduled summaries once the work is done', async () => {
   const farm = await createFarm();
   const net = await farm.createNet({ treatmentIntervalDays: null });
   const phone = await renderAppAs(farm, 'workshop');
   await waitFor(() => expect(phone.pushGateway.scheduledNotifications).not.toEqual([]));
 
-  await farm.createEvent('workshop', {
-    netId: net.id,
-    type: 'strength_test',
-    breakingStrengthKg: 80,
-  });
+  await createFarmStrengthTest(farm, net.id, 80);
 
   await waitFor(() => expect(phone.pushGateway.scheduledNotifications).toEqual([]));
 });
 
 describe('the Settings toggle', () => {
+  it('cancels the scheduled summaries when turned off', async () => {
+    const farm = await createFarm();
+    await farm.createNet();
+    const phone = await renderAppAs(farm, 'manager');
+    await waitFor(() => expect(phone.pushGateway.scheduledNotifications).not.toEqual([]));
+    await openFromMore('Settings');
+
+    await toggleSwitch('Notifications');
+
+    await waitFor(() => expect(phone.pushGateway.scheduledNotifications).toEqual([]));
+  });
+
   it('stays off when permission is refused', async () => {
     const farm = await createFarm();
     const phone = createPhone(farm.server);

@@ -3,14 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { pickOption } from '../../../../tests/support/netActions';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
-import {
-  chooseOption,
-  openFromMore,
-  pickDateOrTime,
-  pressButton,
-} from '../../../../tests/support/userActions';
+import { openFromMore, pickDateOrTime, pressButton } from '../../../../tests/support/userActions';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 
@@ -63,11 +59,6 @@ function scrollTo(offset: number) {
   });
 }
 
-async function chooseFilter(label: string, optionName: string | RegExp) {
-  await pressButton(new RegExp(`^${label}:`));
-  await chooseOption(optionName);
-}
-
 it('says that a new organisation has no activity', async () => {
   await renderAppAs(await createFarm(), 'diver');
 
@@ -115,7 +106,7 @@ it('reaches the oldest entry of a log that has several pages', async () => {
 it('filters by person', async () => {
   await openActivityLog();
 
-  await chooseFilter('Person', /^Dag Eriksen/);
+  await pickOption('Person', 'Dag Eriksen');
 
   await expectRows([SCAN_ROW]);
 });
@@ -123,7 +114,7 @@ it('filters by person', async () => {
 it('filters by net', async () => {
   await openActivityLog();
 
-  await chooseFilter('Net', 'N-001');
+  await pickOption('Net', 'N-001');
 
   await expectRows([WASH_ROW, MOVE_ROW]);
 });
@@ -149,14 +140,14 @@ it('filters to the entries that were not applied', async () => {
 it('counts the matching entries', async () => {
   await openActivityLog();
 
-  await chooseFilter('Type', 'Wash');
+  await pickOption('Type', 'Wash');
 
   expect(await screen.findByText('1 entry')).toBeOnTheScreen();
 });
 
 it('clears filters that match nothing', async () => {
   await openActivityLog();
-  await chooseFilter('Type', 'Repair');
+  await pickOption('Type', 'Repair');
 
   await pressButton('Clear filters');
 
@@ -187,7 +178,7 @@ it('strikes a voided entry through', async () => {
 
 it('exports only the matching entries', async () => {
   const { phone } = await openActivityLog();
-  await chooseFilter('Type', 'Scan');
+  await pickOption('Type', 'Scan');
   await pressButton('Export');
 
   await pressButton('Share CSV');

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFarmStrengthTest } from '../../../../tests/support/eventActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
@@ -55,7 +56,7 @@ it('links to the net', async () => {
 describe('a deployment', () => {
   const deployment = { type: 'status_change', statusAction: 'deploy' } as const;
 
-  it('is explained when a later change overtook it', async () => {
+  it('is explained when a later change superseded it', async () => {
     const { farm, netId } = await createWashedNet();
     await farm.createEvent('diver', { ...deployment, netId, at: '2025-03-01T10:00:00Z' });
 
@@ -75,12 +76,7 @@ describe('a deployment', () => {
 
   it('shows the reason for overriding a failed test', async () => {
     const { farm, netId } = await createWashedNet();
-    await farm.createEvent('workshop', {
-      netId,
-      type: 'strength_test',
-      breakingStrengthKg: 45,
-      at: '2025-03-01T10:00:00Z',
-    });
+    await createFarmStrengthTest(farm, netId, 45, '2025-03-01T10:00:00Z');
     await farm.createEvent('manager', { ...deployment, netId, note: 'Bird net only' });
 
     await openEntryAs(farm, 'manager', /Deployed.*Failed test overridden/);
@@ -111,6 +107,27 @@ describe('voiding', () => {
     await openVoidSheet();
 
     expect(screen.getByText('The status goes back to Dirty.')).toBeOnTheScreen();
+  });
+
+  it('says so when the net will not change', async () => {
+    const { farm, netId } = await createWashedNet();
+    await farm.createEvent('workshop', { netId, type: 'repair' });
+    await openEntryAs(farm, 'manager', /Washed/);
+
+    await pressButton('Void entry');
+
+    expect(
+      await screen.findByText(/status, location and due dates do not change/),
+    ).toBeOnTheScreen();
+  });
+
+  it('is not offered for a scan', async () => {
+    const { farm, netId } = await createWashedNet();
+    await farm.createEvent('diver', { netId, type: 'scan' });
+
+    await openEntryAs(farm, 'manager', /Scanned/);
+
+    expect(screen.queryByRole('button', { name: 'Void entry' })).toBeNull();
   });
 
   it('requires a reason', async () => {

@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
 
-import {
-  findStoredEvent,
-  openDefaultNet,
-  startEvent,
-} from '../../../../tests/support/eventActions';
+import { startEvent, waitForServerEvent } from '../../../../tests/support/eventActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { createFarmTask } from '../../../../tests/support/farmTasks';
+import {
+  archiveFarmNet,
+  createProfileOpener,
+  pickOption,
+} from '../../../../tests/support/netActions';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import {
@@ -16,24 +16,16 @@ import {
   pressButton,
   typeText,
 } from '../../../../tests/support/userActions';
-import type { NetCreatePayload, Role } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
-
-async function openNetAs(role: Role, fields: Partial<NetCreatePayload> = {}) {
-  const farm = await createFarm();
-  const net = await farm.createNet(fields);
-  const phone = await renderAppAs(farm, role);
-  await openDefaultNet();
-  return { farm, net, phone };
-}
+const openProfile = createProfileOpener(createFarm);
 
 const listTileLabels = () =>
   screen.getAllByRole('radio').map((tile) => String(tile.props.accessibilityLabel));
 
 describe('type tiles', () => {
   it("offers only the role's types", async () => {
-    await openNetAs('workshop');
+    await openProfile('workshop');
 
     await pressButton('Log event');
 
@@ -42,7 +34,7 @@ describe('type tiles', () => {
   });
 
   it('offers no wash, repair or move of a deployed net', async () => {
-    await openNetAs('manager', { status: 'deployed' });
+    await openProfile('manager', { status: 'deployed' });
 
     await pressButton('Log event');
 
@@ -51,15 +43,24 @@ describe('type tiles', () => {
   });
 
   it("preselects the role's only type", async () => {
-    await openNetAs('diver');
+    await openProfile('diver');
 
     await pressButton('Log event');
 
     expect(await screen.findByRole('radio', { name: 'Inspection' })).toBeChecked();
   });
 
+  it('leaves without a question when only a type was chosen', async () => {
+    await openProfile('workshop');
+    await startEvent('Repair');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Details' })).toBeOnTheScreen();
+  });
+
   it('asks for a type before saving', async () => {
-    await openNetAs('workshop');
+    await openProfile('workshop');
     await pressButton('Log event');
 
     await pressButton('Save');
@@ -70,7 +71,7 @@ describe('type tiles', () => {
 
 describe('fields', () => {
   it('saves a finished repair with its details', async () => {
-    const { farm } = await openNetAs('workshop', { status: 'dirty' });
+    const { farm } = await openProfile('workshop', { status: 'dirty' });
     await startEvent('Repair');
     await chooseOption('Finished');
     await typeText(/^Holes found/, '3');
@@ -78,7 +79,7 @@ describe('fields', () => {
 
     await pressButton('Save');
 
-    expect(await findStoredEvent(farm, 'repair')).toMatchObject({
+    expect(await waitForServerEvent(farm, 'repair')).toMatchObject({
       holesFound: 3,
       repairNote: 'Patched the base',
       toStatus: 'clean',
@@ -86,23 +87,21 @@ describe('fields', () => {
   });
 
   it('saves a move', async () => {
-    const { farm } = await openNetAs('logistics');
+    const { farm } = await openProfile('logistics');
     await pressButton('Log event');
-    await pressButton(/^Move to/);
-    await chooseOption(/^Store A/);
+    await pickOption('Move to', 'Store A');
 
     await pressButton('Save');
 
-    expect(await findStoredEvent(farm, 'move')).toMatchObject({
+    expect(await waitForServerEvent(farm, 'move')).toMatchObject({
       toLocationId: farm.locationIds.warehouse,
     });
   });
 
   it("refuses a move to the net's own location", async () => {
-    await openNetAs('logistics');
+    await openProfile('logistics');
     await pressButton('Log event');
-    await pressButton(/^Move to/);
-    await chooseOption(/^Cage 1/);
+    await pickOption('Move to', 'Cage 1');
 
     await pressButton('Save');
 
@@ -110,7 +109,7 @@ describe('fields', () => {
   });
 
   it('requires the chemical of a treatment', async () => {
-    await openNetAs('workshop');
+    await openProfile('workshop');
     await startEvent('Chemical treatment');
 
     await pressButton('Save');
@@ -119,7 +118,7 @@ describe('fields', () => {
   });
 
   it('fills in a chemical that was used on another net with one tap', async () => {
-    const { farm } = await openNetAs('workshop');
+    const { farm } = await openProfile('workshop');
     const otherNet = await farm.createNet({ code: 'N-002' });
     await farm.createEvent('workshop', {
       netId: otherNet.id,
@@ -134,20 +133,20 @@ describe('fields', () => {
   });
 
   it('ignores what was typed for another type', async () => {
-    const { farm } = await openNetAs('workshop');
+    const { farm } = await openProfile('workshop');
     await startEvent('Repair');
     await typeText(/^Holes found/, 'many');
     await chooseOption('Wash');
 
     await pressButton('Save');
 
-    expect(await findStoredEvent(farm, 'wash')).not.toHaveProperty('holesFound');
+    expect(await waitForServerEvent(farm, 'wash')).not.toHaveProperty('holesFound');
   });
 });
 
 describe('saving', () => {
   it('marks an event as pending while offline', async () => {
-    const { phone } = await openNetAs('workshop');
+    const { phone } = await openProfile('workshop');
     phone.network.setOffline(true);
     await startEvent('Wash');
 
@@ -158,7 +157,7 @@ describe('saving', () => {
   });
 
   it('keeps the input when storage is full', async () => {
-    const { phone } = await openNetAs('workshop');
+    const { phone } = await openProfile('workshop');
     await startEvent('Wash');
     await typeText(/^Note/, 'Heavy fouling');
     phone.storage.isFull = true;
@@ -170,11 +169,11 @@ describe('saving', () => {
   });
 
   it('keeps the input when the net is archived under the form', async () => {
-    const { farm, net } = await openNetAs('workshop');
+    const { farm, net } = await openProfile('workshop');
     await startEvent('Wash');
     await typeText(/^Note/, 'Heavy fouling');
 
-    await farm.sendOperations('manager', [{ op: 'net.archive', payload: { id: net.id } }]);
+    await archiveFarmNet(farm, net);
 
     await screen.findByText(/^This net is archived/);
     expect(screen.getByLabelText(/^Note/)).toHaveDisplayValue('Heavy fouling');
@@ -185,15 +184,7 @@ describe('from a wash task', () => {
   async function openFormFromTask() {
     const farm = await createFarm();
     const { id: netId } = await farm.createNet({ status: 'dirty' });
-    const task = {
-      id: randomUUID(),
-      netId,
-      assigneeId: farm.members.workshop.id,
-      dueDate: '2027-03-15',
-    };
-    await farm.sendOperations('manager', [
-      { op: 'task.create', payload: { ...task, type: 'wash' } },
-    ]);
+    await createFarmTask(farm, { netId, type: 'wash', assigneeId: farm.members.workshop.id });
     await renderAppAs(farm, 'workshop');
     await pressButton(/^Log wash/);
   }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { findStoredEvent, openDefaultNet } from '../../../../tests/support/eventActions';
+import { waitForServerEvent } from '../../../../tests/support/eventActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
-import { renderAppAs } from '../../../../tests/support/renderApp';
+import { openNetProfileAs } from '../../../../tests/support/netActions';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import {
   chooseOption,
@@ -23,8 +23,7 @@ async function openFormForDeployedNet() {
     statusAction: 'deploy',
     at: DEPLOYED_AT.toISOString(),
   });
-  await renderAppAs(farm, 'workshop');
-  await openDefaultNet();
+  await openNetProfileAs(farm, 'workshop');
   await pressButton('Log event');
   return farm;
 }
@@ -42,7 +41,7 @@ it('saves a wash that is dated before the net was deployed', async () => {
 
   await pressButton('Save');
 
-  const actual = await findStoredEvent(farm, 'wash');
+  const actual = await waitForServerEvent(farm, 'wash');
   expect(new Date(actual.at)).toEqual(new Date(2025, 2, 14, 9, 30));
 });
 
@@ -74,6 +73,6 @@ it('returns from a picked date to the current time', async () => {
 
   await pressButton('Save');
 
-  const actual = await findStoredEvent(farm, 'strength_test');
+  const actual = await waitForServerEvent(farm, 'strength_test');
   expect(Date.parse(actual.at)).toBeGreaterThan(DEPLOYED_AT.getTime());
 });

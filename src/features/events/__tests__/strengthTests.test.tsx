@@ -1,34 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  findStoredEvent,
-  openDefaultNet,
   startEvent,
+  submitStrengthTest,
+  waitForServerEvent,
 } from '../../../../tests/support/eventActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
-import { renderAppAs } from '../../../../tests/support/renderApp';
+import { createProfileOpener } from '../../../../tests/support/netActions';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { openTab, pressButton, typeText } from '../../../../tests/support/userActions';
-import type { NetCreatePayload } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
+const openProfile = createProfileOpener(createFarm);
 
-async function openNet(fields: Partial<NetCreatePayload> = {}) {
-  const farm = await createFarm();
-  await farm.createNet({ minimumStrengthKg: 60, ...fields });
-  await renderAppAs(farm, 'workshop');
-  await openDefaultNet();
-  return farm;
-}
-
-async function submitResult(text: string) {
-  await startEvent('Strength test');
-  await typeText('Breaking strength', text);
-  await pressButton('Save');
-}
+const WITH_MINIMUM = { minimumStrengthKg: 60 };
 
 it("shows the net's minimum at the field", async () => {
-  await openNet();
+  await openProfile('workshop', WITH_MINIMUM);
 
   await startEvent('Strength test');
 
@@ -36,21 +24,21 @@ it("shows the net's minimum at the field", async () => {
 });
 
 it('fails a result of "45,5" against a minimum of 60', async () => {
-  const farm = await openNet();
-  await submitResult('45,5');
+  const { farm } = await openProfile('workshop', WITH_MINIMUM);
+  await submitStrengthTest('45,5');
 
   await pressButton('Save failed test');
 
-  expect(await findStoredEvent(farm, 'strength_test')).toMatchObject({
+  expect(await waitForServerEvent(farm, 'strength_test')).toMatchObject({
     breakingStrengthKg: 45.5,
     passed: false,
   });
 });
 
 it('spells out a failure before it is saved', async () => {
-  await openNet();
+  await openProfile('workshop', WITH_MINIMUM);
 
-  await submitResult('45');
+  await submitStrengthTest('45');
 
   expect(await screen.findByText('45 kg is below the minimum of 60 kg.')).toBeOnTheScreen();
   expect(screen.getByText('The status changes to In repair.')).toBeOnTheScreen();
@@ -58,36 +46,36 @@ it('spells out a failure before it is saved', async () => {
 });
 
 it('stores only the corrected result after a failure is not confirmed', async () => {
-  const farm = await openNet();
-  await submitResult('7');
+  const { farm } = await openProfile('workshop', WITH_MINIMUM);
+  await submitStrengthTest('7');
   await pressButton('Keep editing');
   await typeText('Breaking strength', '70');
 
   await pressButton('Save');
 
-  expect(await findStoredEvent(farm, 'strength_test')).toMatchObject({ breakingStrengthKg: 70 });
+  expect(await waitForServerEvent(farm, 'strength_test')).toMatchObject({ breakingStrengthKg: 70 });
 });
 
 it('saves a result equal to the minimum without a confirmation', async () => {
-  const farm = await openNet();
+  const { farm } = await openProfile('workshop', WITH_MINIMUM);
 
-  await submitResult('60');
+  await submitStrengthTest('60');
 
-  expect(await findStoredEvent(farm, 'strength_test')).toMatchObject({ passed: true });
+  expect(await waitForServerEvent(farm, 'strength_test')).toMatchObject({ passed: true });
 });
 
 it('refuses a result that is not a number', async () => {
-  await openNet();
+  await openProfile('workshop', WITH_MINIMUM);
 
-  await submitResult('strong');
+  await submitStrengthTest('strong');
 
   expect(await screen.findByText('Enter a number.')).toBeOnTheScreen();
 });
 
 it('never calls a result "Passed" when the net has no minimum', async () => {
-  await openNet({ minimumStrengthKg: 0 });
+  await openProfile('workshop', { minimumStrengthKg: 0 });
 
-  await submitResult('70');
+  await submitStrengthTest('70');
 
   await openTab('Timeline');
   expect(await screen.findByText('Tested at 70 kg · No minimum set')).toBeOnTheScreen();
@@ -95,19 +83,18 @@ it('never calls a result "Passed" when the net has no minimum', async () => {
 
 describe('chart', () => {
   it('is absent for a net with no result', async () => {
-    await openNet();
-
-    await screen.findByRole('tab', { name: 'Details' });
+    await openProfile('workshop', WITH_MINIMUM);
 
     expect(screen.queryByText('Strength over time')).toBeNull();
   });
 
   it('summarises the initial result and a logged failure for screen readers', async () => {
-    await openNet({
+    await openProfile('workshop', {
+      ...WITH_MINIMUM,
       initialTestAt: new Date(2025, 2, 15, 12).toISOString(),
       initialTestResultKg: 82,
     });
-    await submitResult('45');
+    await submitStrengthTest('45');
 
     await pressButton('Save failed test');
 

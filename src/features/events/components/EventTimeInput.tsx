@@ -8,10 +8,10 @@ import { describeEventEffect } from '../../../domain/events/describeEffects';
 import { formatDateTime } from '../../../domain/format';
 import type { LoggedEventType } from '../../../domain/transitions';
 import type { Net } from '../../../generated/zod.gen';
-import type { LogEventFormApi } from '../logEventSchema';
+import type { LogEventFormHandle } from '../logEventSchema';
 
 interface EventTimeInputProps {
-  form: LogEventFormApi;
+  form: LogEventFormHandle;
   net: Net;
   type: LoggedEventType;
 }

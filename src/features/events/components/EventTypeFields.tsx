@@ -3,26 +3,27 @@ import { Controller } from 'react-hook-form';
 import { RepairProgressInput } from './RepairProgressInput';
 import { TreatmentFields } from './TreatmentFields';
 import { FormInput } from '../../../components/form/FormInput';
-import { LocationInput } from '../../../components/form/LocationInput';
+import { CreatableLocationInput } from '../../../components/sites/CreatableLocationInput';
 import { describeMinimumStrength } from '../../../domain/events/strengthHistory';
 import type { LoggedEventType } from '../../../domain/transitions';
 import type { Net } from '../../../generated/zod.gen';
-import type { LogEventFormApi } from '../logEventSchema';
+import type { LogEventFormHandle } from '../logEventSchema';
 
-function DamageFields({ form, repairLabel }: { form: LogEventFormApi; repairLabel: string }) {
+function DamageFields({ form, repairLabel }: { form: LogEventFormHandle; repairLabel: string }) {
   return (
     <>
       <FormInput
         control={form.control}
         name="holesFound"
         label="Holes found (optional)"
-        keyboardType="number-pad"
+        inputMode="numeric"
         onNext={() => form.setFocus('repairNote')}
       />
       <FormInput
         control={form.control}
         name="repairNote"
         label={repairLabel}
+        placeholder="What, and where on the net"
         onNext={() => form.setFocus('note')}
       />
     </>
@@ -30,7 +31,7 @@ function DamageFields({ form, repairLabel }: { form: LogEventFormApi; repairLabe
 }
 
 interface EventTypeFieldsProps {
-  form: LogEventFormApi;
+  form: LogEventFormHandle;
   net: Net;
   type: LoggedEventType;
 }
@@ -58,7 +59,7 @@ export function EventTypeFields({ form, net, type }: EventTypeFieldsProps) {
           label="Breaking strength"
           unit="kg"
           hint={describeMinimumStrength(net.minimumStrengthKg)}
-          keyboardType="decimal-pad"
+          inputMode="decimal"
         />
       );
     case 'move':
@@ -67,7 +68,7 @@ export function EventTypeFields({ form, net, type }: EventTypeFieldsProps) {
           control={form.control}
           name="toLocationId"
           render={({ field, fieldState }) => (
-            <LocationInput
+            <CreatableLocationInput
               label="Move to"
               status={net.status}
               currentSiteId={net.siteId}

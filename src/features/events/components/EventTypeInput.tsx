@@ -1,15 +1,19 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EVENT_TYPE_ICONS } from '../../../components/icons';
-import { Button, InputGroup, OptionTile, TwoColumnGrid } from '../../../components/ui';
+import { Button, InputGroup, OptionTile } from '../../../components/ui';
 import { EVENT_TYPE_LABELS } from '../../../domain/labels';
 import type { LoggedEventType } from '../../../domain/transitions';
-import type { LogEventFormApi } from '../logEventSchema';
+import { theme } from '../../../theme/theme';
+import type { LogEventFormHandle } from '../logEventSchema';
+
+// Above this scale, "Inspection" no longer fits in half of a 320 dp screen.
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 
 interface EventTypeInputProps {
-  form: LogEventFormApi;
+  form: LogEventFormHandle;
   types: readonly LoggedEventType[];
   /** Offered on request, since they need an earlier date. */
   backdatedOnlyTypes: readonly LoggedEventType[];
@@ -20,23 +24,26 @@ export function EventTypeInput({ form, types, backdatedOnlyTypes }: EventTypeInp
   const [isExpanded, setIsExpanded] = useState(false);
   const areAllShown = isExpanded || backdatedOnlyTypes.some((type) => type === field.value);
   const shownTypes = areAllShown ? [...types, ...backdatedOnlyTypes] : types;
+  const cellWidth = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+
+  function selectType(type: LoggedEventType) {
+    form.clearErrors();
+    // setValue leaves the form clean, so Back asks only about entered details.
+    form.setValue('type', type);
+  }
 
   return (
     <InputGroup label="What was done?" errorMessage={fieldState.error?.message}>
-      <View role="radiogroup">
-        <TwoColumnGrid>
-          {shownTypes.map((type) => (
+      <View role="radiogroup" style={styles.grid}>
+        {shownTypes.map((type) => (
+          <View key={type} style={[styles.cell, { width: cellWidth }]}>
             <OptionTile
-              key={type}
               option={{ value: type, label: EVENT_TYPE_LABELS[type], icon: EVENT_TYPE_ICONS[type] }}
               isSelected={type === field.value}
-              onPress={() => {
-                form.clearErrors();
-                field.onChange(type);
-              }}
+              onPress={() => selectType(type)}
             />
-          ))}
-        </TwoColumnGrid>
+          </View>
+        ))}
       </View>
       {!areAllShown && backdatedOnlyTypes.length > 0 && (
         <Button
@@ -48,3 +55,9 @@ export function EventTypeInput({ form, types, backdatedOnlyTypes }: EventTypeInp
     </InputGroup>
   );
 }
+
+// Not a TwoColumnGrid, which would give a long label or an odd last tile a whole row.
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -theme.space.xs },
+  cell: { padding: theme.space.xs },
+});

@@ -5,10 +5,10 @@ import { FormInput } from '../../../components/form/FormInput';
 import { Chip } from '../../../components/ui';
 import { useAppSelector } from '../../../store/hooks';
 import { theme } from '../../../theme/theme';
-import type { LogEventFormApi } from '../logEventSchema';
+import type { LogEventFormHandle } from '../logEventSchema';
 import { selectRecentChemicals } from '../selectRecentChemicals';
 
-export function TreatmentFields({ form }: { form: LogEventFormApi }) {
+export function TreatmentFields({ form }: { form: LogEventFormHandle }) {
   const { control } = form;
   const recentChemicals = useAppSelector(selectRecentChemicals);
   const selectedChemical = useWatch({ control, name: 'chemical' });
@@ -42,6 +42,7 @@ export function TreatmentFields({ form }: { form: LogEventFormApi }) {
         control={control}
         name="dosage"
         label="Dosage (optional)"
+        placeholder="Amount and unit"
         autoCapitalize="none"
         onNext={() => form.setFocus('note')}
       />

@@ -14,6 +14,8 @@ import { zReason, type Net, type NetEvent } from '../../../generated/zod.gen';
 import { useAppDispatch, useSession } from '../../../store/hooks';
 import { enqueueOperation } from '../../../store/outbox/outboxThunks';
 
+const NO_EFFECT_TEXT = "The net's status, location and due dates do not change.";
+
 const voidSchema = z.object({
   voidReason: createTextField(zReason, 'Say why this entry is wrong.'),
 });
@@ -50,7 +52,7 @@ export function VoidEventSheet({ records, net, event, onClose }: VoidEventSheetP
       onSave={saveVoid}
       onClose={onClose}
     >
-      <EffectList effects={effects} />
+      <EffectList effects={effects.length > 0 ? effects : [NO_EFFECT_TEXT]} />
       <FormInput control={form.control} name="voidReason" label="Reason" multiline />
     </FormSheet>
   );

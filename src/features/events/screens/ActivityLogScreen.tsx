@@ -71,7 +71,6 @@ function ActivityLog({ initialFilter }: { initialFilter: ActivityFilter }) {
 }
 
 export function ActivityLogScreen({ route }: ScreenProps<'ActivityLog'>) {
-  const isNotAppliedOnly = route.params?.isNotAppliedOnly;
   if (!useAppSelector(selectIsHistoryLoaded)) {
     return (
       <DetailScreenLayout title={TITLE}>
@@ -79,6 +78,5 @@ export function ActivityLogScreen({ route }: ScreenProps<'ActivityLog'>) {
       </DetailScreenLayout>
     );
   }
-  // The key applies an alert's filter to a log that is already open.
-  return <ActivityLog key={String(isNotAppliedOnly)} initialFilter={{ isNotAppliedOnly }} />;
+  return <ActivityLog initialFilter={route.params ?? {}} />;
 }

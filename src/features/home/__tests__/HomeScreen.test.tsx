@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
+import { createFarmStrengthTest } from '../../../../tests/support/eventActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { createFarmTask } from '../../../../tests/support/farmTasks';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { pressButton } from '../../../../tests/support/userActions';
@@ -48,11 +50,7 @@ it("updates its counts after another member's change, without a touch", async ()
 it('says that a failed net is still at its cage', async () => {
   const farm = await createFarm();
   const net = await farm.createNet({ status: 'deployed', minimumStrengthKg: 60, ...NEVER_DUE });
-  await farm.createEvent('workshop', {
-    netId: net.id,
-    type: 'strength_test',
-    breakingStrengthKg: 45,
-  });
+  await createFarmStrengthTest(farm, net.id, 45);
 
   await renderAppAs(farm, 'manager');
 
@@ -70,6 +68,35 @@ it('lists every overdue net behind See all', async () => {
   await pressButton('See all: Overdue (4)');
 
   expect(await screen.findAllByRole('button', { name: /^N-00/ })).toHaveLength(4);
+});
+
+it('opens the profile of a net that was never tested', async () => {
+  const farm = await createFarm();
+  await farm.createNet();
+  await renderAppAs(farm, 'workshop');
+
+  await pressButton(/^N-001.*Due now · never tested/);
+
+  expect(await screen.findByRole('heading', { name: 'N-001' })).toBeOnTheScreen();
+});
+
+it("lists only the member's own open tasks", async () => {
+  const farm = await createFarm();
+  const { id: netId } = await farm.createNet();
+  await createFarmTask(farm, { netId, assigneeId: farm.members.diver.id });
+  await createFarmTask(farm, { netId, assigneeId: farm.members.manager.id });
+
+  await renderAppAs(farm, 'diver');
+
+  expect(await screen.findByRole('heading', { name: 'My tasks (1)' })).toBeVisible();
+});
+
+it('opens the Scan tab from its Scan button', async () => {
+  await renderAppAs(await createFarm(), 'diver');
+
+  await pressButton('Scan');
+
+  expect(await screen.findByRole('tab', { name: 'Scan', selected: true })).toBeVisible();
 });
 
 it('says when there is no connection', async () => {

@@ -2,13 +2,11 @@ import { Banner } from '../../../components/ui';
 import { formatCount } from '../../../domain/format';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
-import { selectRejectedEntries } from '../../../store/outbox/outboxSlice';
+import { selectNotSentCount } from '../../../store/outbox/notSentSelectors';
 
 export function NotSentBanner() {
   const navigation = useAppNavigation();
-  const count = useAppSelector(
-    (state) => selectRejectedEntries(state).length + state.outbox.unreadableCount,
-  );
+  const count = useAppSelector(selectNotSentCount);
   if (count === 0) return null;
   return (
     <Banner

@@ -45,6 +45,6 @@ export const StatusCountBar = memo(function StatusCountBar({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
-  bar: { flex: 1, gap: 2 },
+  bar: { flex: 1, gap: 2, paddingVertical: theme.space.xs },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

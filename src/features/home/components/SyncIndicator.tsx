@@ -2,21 +2,16 @@ import { formatDistanceStrict } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../../components/hooks/useNow';
+import { SYNC_FAILURE_TITLES } from '../../../components/syncFailureTitles';
 import { Badge, Icon, ThemedText, TouchTarget } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectSyncTime } from '../../../store/cache/cacheSlice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPendingCount } from '../../../store/outbox/outboxSlice';
-import { selectSyncFailure, type SyncFailure } from '../../../store/sync/syncSlice';
+import { selectSyncFailure } from '../../../store/sync/syncSlice';
 import { theme } from '../../../theme/theme';
 
 const MINUTE_MS = 60_000;
-
-const FAILURE_LABELS: Record<SyncFailure, string> = {
-  connection: 'No connection',
-  server: 'Server not available',
-  storage: 'Phone storage is full',
-};
 
 function describeLastSync(serverTimeMs: number | undefined, now: Date): string {
   if (serverTimeMs === undefined) return 'Not synced yet';
@@ -29,7 +24,7 @@ export function SyncIndicator() {
   const failure = useAppSelector(selectSyncFailure);
   const pendingCount = useAppSelector(selectPendingCount);
   const lastSyncText = describeLastSync(useAppSelector(selectSyncTime)?.serverTimeMs, useNow());
-  const failureText = failure && FAILURE_LABELS[failure];
+  const failureText = failure && SYNC_FAILURE_TITLES[failure];
   const pendingText = pendingCount > 0 ? `Pending ${pendingCount}` : undefined;
 
   return (

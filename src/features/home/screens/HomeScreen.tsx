@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../../components/hooks/useNow';
 import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshControl';
+import { NoNetsView } from '../../../components/nets/NoNetsView';
 import { ClockButton } from '../../../components/shifts/ClockButton';
 import { Button, Card, ScreenLayout, TwoColumnGrid } from '../../../components/ui';
 import { getDayNumber, type NetFlag } from '../../../domain/dueDates';
@@ -15,7 +16,6 @@ import { theme } from '../../../theme/theme';
 import { DeployedSummaryCard } from '../components/DeployedSummaryCard';
 import { FlaggedNetsSection } from '../components/FlaggedNetsSection';
 import { MyTasksSection } from '../components/MyTasksSection';
-import { NoNetsView } from '../components/NoNetsView';
 import { NotSentBanner } from '../components/NotSentBanner';
 import { StatusCountBar } from '../components/StatusCountBar';
 import { SyncIndicator } from '../components/SyncIndicator';
@@ -64,7 +64,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
         <ClockButton />
       </TwoColumnGrid>
       {netCount === 0 ? (
-        <NoNetsView />
+        <NoNetsView
+          onAdd={() => navigation.navigate('NetForm')}
+          onImport={() => navigation.navigate('Import')}
+        />
       ) : (
         <>
           <Card style={styles.statusCard}>

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
+import { addDays, subDays } from 'date-fns';
 
-import { openNetListAs, pickOption } from './netActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { archiveFarmNet, openNetListAs, pickOption } from '../../../../tests/support/netActions';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { openTab, pressButton, typeText } from '../../../../tests/support/userActions';
+import { formatDate } from '../../../domain/format';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 
@@ -20,8 +22,7 @@ async function createFarmWithNets() {
   });
   await farm.createNet({ code: 'N-2', status: 'dirty', locationId: washingStation });
   await farm.createNet({ code: 'N-3', minimumStrengthKg: 60, initialTestResultKg: 45 });
-  const { id } = await farm.createNet({ code: 'N-4' });
-  await farm.sendOperations('manager', [{ op: 'net.archive', payload: { id } }]);
+  await archiveFarmNet(farm, await farm.createNet({ code: 'N-4' }));
   return farm;
 }
 
@@ -41,13 +42,31 @@ it('lists the unarchived nets in natural order', async () => {
   expect(codes.map(({ children }) => children[0])).toEqual(['N-2', 'N-3', 'N-10']);
 });
 
-it('searches as the user types, and counts the results', async () => {
+it('shows the next due date of a net that has no flag', async () => {
+  const farm = await createFarm();
+  const testDate = subDays(new Date(), 1);
+  await farm.createNet({ initialTestAt: testDate.toISOString(), treatmentIntervalDays: null });
+
+  await openNetListAs(farm, 'diver');
+
+  const expected = `Test due ${formatDate(addDays(testDate, 365))}`;
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it.each(['bird', 'n-1'])('searches for "%s" as the user types', async (searchText) => {
   await openNetListAs(await createFarmWithNets(), 'diver');
 
-  await typeText('Search code or name', 'bird');
+  await typeText('Search code or name', searchText);
 
   await expectListedCodes(['N-10']);
-  expect(screen.getByText('1 net')).toBeOnTheScreen();
+});
+
+it('counts the results', async () => {
+  await openNetListAs(await createFarmWithNets(), 'diver');
+
+  await pickOption('Status', 'Dirty');
+
+  expect(await screen.findByText('1 net')).toBeOnTheScreen();
 });
 
 it.each([
@@ -60,6 +79,21 @@ it.each([
   await pickOption(chip, option);
 
   await expectListedCodes(expected);
+});
+
+it('filters by Site', async () => {
+  const farm = await createFarmWithNets();
+  const [siteId, locationId] = [randomUUID(), randomUUID()];
+  await farm.sendOperations('manager', [
+    { op: 'site.create', payload: { id: siteId, name: 'Hitra' } },
+    { op: 'location.create', payload: { id: locationId, siteId, name: 'Cage 1', kind: 'cage' } },
+  ]);
+  await farm.createNet({ code: 'N-5', locationId });
+  await openNetListAs(farm, 'diver');
+
+  await pickOption('Site', 'Hitra');
+
+  await expectListedCodes(['N-5']);
 });
 
 it('drops the location filter when another site is chosen', async () => {
@@ -140,8 +174,8 @@ it('exports only the filtered nets', async () => {
 it.each([
   { button: 'Add net', heading: /^New net/ },
   { button: 'Import', heading: /^Import/ },
-])('offers $button to a manager with no nets', async ({ button, heading }) => {
-  await openNetListAs(await createFarm(), 'manager');
+])('offers $button to a manager', async ({ button, heading }) => {
+  await openNetListAs(await createFarmWithNets(), 'manager');
 
   await pressButton(button);
 
@@ -151,5 +185,5 @@ it.each([
 it('tells crew with no nets who adds them', async () => {
   await openNetListAs(await createFarm(), 'diver');
 
-  expect(await screen.findByText(/once a site manager adds them/)).toBeOnTheScreen();
+  expect(await screen.findByText(/once your site manager has added them/)).toBeOnTheScreen();
 });

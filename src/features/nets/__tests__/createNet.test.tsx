@@ -1,10 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
-import { openNetListAs, pickOption, readStoredOperations, waitForServerNet } from './netActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
-import { startMemoryServer } from '../../../../tests/support/servers';
+import {
+  openNetListAs,
+  pickOption,
+  readStoredOperations,
+  waitForServerNet,
+} from '../../../../tests/support/netActions';
 import { renderAppAs } from '../../../../tests/support/renderApp';
+import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
 import {
   openTab,
@@ -55,7 +60,7 @@ it("replaces the form with the new net's profile", async () => {
 it('stores every field', async () => {
   const farm = await createFarm();
   await openFilledForm(farm);
-  await typeText('Name', 'Smolt 120');
+  await typeText('Name (optional)', 'Smolt 120');
   await pickOption('Status', 'Deployed');
   await pressButton('Tests and treatment');
   await typeText('Minimum strength', '60');
@@ -123,6 +128,17 @@ it('creates a location without leaving the form', async () => {
   await pressButton('Save net');
 
   expect(await screen.findByText('Cage 9 · Frøya')).toBeOnTheScreen();
+});
+
+it('offers only a warehouse as the new location of a stored net', async () => {
+  await openFilledForm(await createFarm());
+  await pickOption('Status', 'Storage');
+  await pressButton(/^Location:/);
+
+  await pressButton('New location');
+
+  await screen.findByLabelText('Location name');
+  expect(screen.getByRole('radio')).toHaveAccessibleName('Warehouse');
 });
 
 it('asks for a new location when the status rules out the chosen one', async () => {

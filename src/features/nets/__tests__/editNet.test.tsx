@@ -1,26 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFarmStrengthTest, waitForServerEvent } from '../../../../tests/support/eventActions';
+import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import {
-  openNetProfileAs,
+  createProfileOpener,
   pickOption,
   readStoredOperations,
-  waitForServerEvents,
   waitForServerNet,
-} from './netActions';
-import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+  type NetFields,
+} from '../../../../tests/support/netActions';
 import { startMemoryServer } from '../../../../tests/support/servers';
-import { pressButton, typeText } from '../../../../tests/support/userActions';
-import type { NetCreatePayload } from '../../../generated/zod.gen';
+import { pickDateOrTime, pressButton, typeText } from '../../../../tests/support/userActions';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
+const openProfile = createProfileOpener(createFarm);
 
-async function openEditForm(fields: Partial<NetCreatePayload> = {}) {
-  const farm = await createFarm();
-  const net = await farm.createNet(fields);
-  const phone = await openNetProfileAs(farm, 'manager');
+async function openEditForm(fields?: NetFields) {
+  const fixture = await openProfile('manager', fields);
   await pressButton('Edit');
   await screen.findByRole('heading', { name: 'Edit net' });
-  return { farm, net, phone };
+  return fixture;
 }
 
 async function saveForm() {
@@ -36,7 +35,7 @@ it('sends only the field that the user changed', async () => {
   });
   phone.network.setOffline(true);
 
-  await typeText('Name', 'Smolt 120');
+  await typeText('Name (optional)', 'Smolt 120');
   await saveForm();
 
   const operations = await readStoredOperations(phone, farm.members.manager.id);
@@ -54,7 +53,7 @@ it('sends nothing when nothing changed', async () => {
 
 it('keeps a change that arrives while the form is open', async () => {
   const { farm, net } = await openEditForm();
-  await typeText('Name', 'Smolt 120');
+  await typeText('Name (optional)', 'Smolt 120');
   await farm.sendOperations('manager', [
     { op: 'net.update', payload: { id: net.id, code: 'N-100' } },
   ]);
@@ -81,9 +80,24 @@ it('records a changed location as a move', async () => {
   await pickOption('Location', 'Store A');
   await saveForm();
 
-  expect(await waitForServerEvents(farm)).toMatchObject([
-    { type: 'move', toLocationId: farm.locationIds.warehouse },
-  ]);
+  expect(await waitForServerEvent(farm, 'move')).toMatchObject({
+    toLocationId: farm.locationIds.warehouse,
+  });
+});
+
+it('explains why a last test cannot be dated after a logged failure', async () => {
+  const { farm, net } = await openProfile('manager', { minimumStrengthKg: 60 });
+  await createFarmStrengthTest(farm, net.id, 45, '2024-03-01T10:00:00Z');
+  await screen.findByRole('alert', { name: /^Failed test/ });
+  await pressButton('Edit');
+  await pressButton('Earlier work');
+  await pickDateOrTime('Last test', '2024-03-15');
+
+  await pressButton('Save net');
+
+  expect(
+    await screen.findByText(/^Choose a day before the test that this net failed/),
+  ).toBeOnTheScreen();
 });
 
 it('does not offer the status', async () => {

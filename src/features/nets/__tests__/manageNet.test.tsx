@@ -1,27 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
-import { openNetProfileAs, waitForServerNet } from './netActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import {
+  archiveFarmNet,
+  createProfileOpener,
+  waitForServerNet,
+} from '../../../../tests/support/netActions';
 import { startMemoryServer } from '../../../../tests/support/servers';
-import type { TestFarm } from '../../../../tests/support/testFarm';
 import { pressButton } from '../../../../tests/support/userActions';
 import type { Role } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
+const openProfile = createProfileOpener(createFarm);
 
 const TAG_UID = '04A1B2C3D4E5F6';
-
-async function openProfile(role: Role, fields: Parameters<TestFarm['createNet']>[0] = {}) {
-  const farm = await createFarm();
-  const net = await farm.createNet(fields);
-  await openNetProfileAs(farm, role);
-  return { farm, net };
-}
 
 /** The net is then at version 3: created, tagged and archived. */
 async function openArchivedProfile(role: Role) {
   const { farm, net } = await openProfile(role, { tagUid: TAG_UID });
-  await farm.sendOperations('manager', [{ op: 'net.archive', payload: { id: net.id } }]);
+  await archiveFarmNet(farm, net);
   await screen.findByRole('alert', { name: 'Archived' });
   return farm;
 }
@@ -30,7 +27,7 @@ it.each([
   { button: 'Link to existing net', tagUid: undefined, heading: /^(Link|Replace) tag/ },
   { button: 'Replace tag', tagUid: TAG_UID, heading: /^(Link|Replace) tag/ },
   { button: 'Create task', tagUid: undefined, heading: /^New task/ },
-  { button: 'Export service record', tagUid: undefined, heading: /service record/i },
+  { button: 'Service record', tagUid: undefined, heading: /service record/i },
 ])('opens $button', async ({ button, tagUid, heading }) => {
   await openProfile('manager', { tagUid });
 
@@ -43,7 +40,7 @@ it("hides the manager's actions from crew", async () => {
   await openProfile('workshop');
 
   expect(
-    screen.queryAllByRole('button', { name: /^(Edit|Link|Create task|Export|Archive)/ }),
+    screen.queryAllByRole('button', { name: /^(Edit|Link|Create task|Service record|Archive)/ }),
   ).toEqual([]);
 });
 
@@ -89,7 +86,7 @@ describe('an archived net', () => {
     expect(screen.queryAllByRole('button', { name })).toEqual([]);
   });
 
-  it('can give up its tag', async () => {
+  it('can have its tag unlinked', async () => {
     const farm = await openArchivedProfile('manager');
 
     await pressButton('Unlink tag');

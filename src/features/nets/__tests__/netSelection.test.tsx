@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openNetListAs, pickOption } from './netActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { openNetListAs, pickOption } from '../../../../tests/support/netActions';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { pressButton } from '../../../../tests/support/userActions';
 import type { Role } from '../../../generated/zod.gen';
@@ -25,7 +24,7 @@ async function toggleNet(code: string) {
 it('starts a selection with the net that is long pressed', async () => {
   await openListWithNets('workshop');
 
-  fireGestureHandler(getByGestureTestId('long-press-N-2'));
+  fireEvent(screen.getByRole('button', { name: /^N-2,/ }), 'longPress');
 
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName(/^N-2,/);
 });
@@ -47,8 +46,9 @@ it('selects all of the filtered list, and continues with those nets', async () =
 
   await pressButton('Select all');
   await pressButton('Choose action');
+  await pressButton('Wash');
 
-  expect(await screen.findByRole('heading', { name: '2 nets selected' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Wash 2 nets' })).toBeOnTheScreen();
 });
 
 it('deselects only the filtered list', async () => {
@@ -62,7 +62,7 @@ it('deselects only the filtered list', async () => {
   expect(await screen.findByRole('heading', { name: '1 selected' })).toBeOnTheScreen();
 });
 
-it('forgets a cancelled selection', async () => {
+it('clears a cancelled selection', async () => {
   await openListWithNets('workshop');
   await pressButton('Select');
   await toggleNet('N-1');

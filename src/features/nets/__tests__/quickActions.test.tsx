@@ -1,30 +1,20 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { waitForServerEvent } from '../../../../tests/support/eventActions';
+import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import {
+  archiveFarmNet,
+  createProfileOpener,
   openNetProfileAs,
   pickOption,
   readStoredOperations,
-  waitForServerEvents,
   waitForServerNet,
-} from './netActions';
-import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+} from '../../../../tests/support/netActions';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { pressButton, typeText } from '../../../../tests/support/userActions';
-import type { NetCreatePayload, Role } from '../../../generated/zod.gen';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
-
-const FAILED_TEST = { minimumStrengthKg: 60, initialTestResultKg: 45 };
-
-async function openProfile(role: Role, fields: Partial<NetCreatePayload> = {}) {
-  const farm = await createFarm();
-  const { cage, warehouse } = farm.locationIds;
-  const net = await farm.createNet({
-    locationId: fields.status === 'storage' ? warehouse : cage,
-    ...fields,
-  });
-  return { farm, net, phone: await openNetProfileAs(farm, role) };
-}
+const openProfile = createProfileOpener(createFarm);
 
 it.each([
   ['Deploy', 'diver', 'clean', 'deployed', 'cage'],
@@ -79,15 +69,26 @@ it('shows an error and no confirmation when the disk is full', async () => {
   expect(phone.haptics.playedFeedback).toEqual([]);
 });
 
-it('refuses an action that another member has overtaken', async () => {
-  const { farm, net } = await openProfile('diver');
-  await pressButton('Deploy');
-  await farm.createEvent('workshop', { netId: net.id, type: 'repair' });
-  await screen.findAllByText('In repair');
+describe('when another member changes the net under the open sheet', () => {
+  it('refuses an action that the new status rules out', async () => {
+    const { farm, net } = await openProfile('workshop', { status: 'dirty' });
+    await pressButton('Wash');
 
-  await pressButton('Confirm');
+    await farm.createEvent('manager', { netId: net.id, type: 'repair' });
 
-  expect(await screen.findByText("The net's status does not allow this.")).toBeOnTheScreen();
+    expect(await screen.findByText(/^Its status is now In repair/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  });
+
+  it('refuses an action on an archived net', async () => {
+    const { farm, net } = await openProfile('diver');
+    await pressButton('Deploy');
+
+    await archiveFarmNet(farm, net);
+
+    expect(await screen.findByText(/^This net is archived/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  });
 });
 
 it('says so when the role has no action', async () => {
@@ -129,8 +130,31 @@ describe('the location picker', () => {
     await pickOption('Location', 'Cage 1');
     await pressButton('Confirm');
 
-    const [event] = await waitForServerEvents(farm);
-    expect(event).not.toHaveProperty('toLocationId');
+    expect(await waitForServerEvent(farm, 'status_change')).not.toHaveProperty('toLocationId');
+  });
+
+  it('lets a manager deploy to a new cage', async () => {
+    await openProfile('manager');
+    await pressButton('Deploy');
+    await pressButton(/^Cage:/);
+    await pressButton('New location');
+    await typeText('Location name', 'Cage 9');
+    await pressButton('Save location');
+    await screen.findByRole('button', { name: 'Cage: Cage 9' });
+
+    await pressButton('Confirm');
+
+    expect(await screen.findByText('Cage 9 · Frøya')).toBeOnTheScreen();
+  });
+
+  it('offers crew no new location', async () => {
+    await openProfile('diver');
+    await pressButton('Deploy');
+
+    await pressButton(/^Cage:/);
+
+    await screen.findByRole('radio', { name: /^Cage 2/ });
+    expect(screen.queryByRole('button', { name: 'New location' })).toBeNull();
   });
 
   it('cancels without a question after a cage was chosen', async () => {
@@ -141,80 +165,5 @@ describe('the location picker', () => {
     await pressButton('Cancel');
 
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
-  });
-});
-
-describe('Deploy', () => {
-  it('warns about an occupied cage without blocking', async () => {
-    const { farm } = await openProfile('diver');
-    await farm.createNet({
-      code: 'N-002',
-      status: 'deployed',
-      locationId: farm.locationIds.secondCage,
-    });
-    await pressButton('Deploy');
-
-    await pickOption('Cage', 'Cage 2');
-
-    expect(await screen.findByText(/Cage 2 already has N-002 deployed/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
-  });
-
-  it('is refused for a diver after a failed test', async () => {
-    await openProfile('diver', FAILED_TEST);
-
-    await pressButton('Deploy');
-
-    expect(await screen.findByText('N-001 cannot be deployed')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
-  });
-
-  it("needs a manager's reason after a failed test", async () => {
-    const { farm, phone } = await openProfile('manager', FAILED_TEST);
-    phone.network.setOffline(true);
-    await pressButton('Deploy');
-
-    await typeText('Reason', '  ');
-    await pressButton('Confirm');
-
-    expect(await screen.findByText('Say why this net can be deployed.')).toBeOnTheScreen();
-    expect(await readStoredOperations(phone, farm.members.manager.id)).toEqual([]);
-  });
-
-  it("records the manager's override with its reason", async () => {
-    const { farm } = await openProfile('manager', FAILED_TEST);
-    await pressButton('Deploy');
-
-    await typeText('Reason', 'Used as a bird net only');
-    await pressButton('Confirm');
-
-    expect(await waitForServerEvents(farm)).toMatchObject([
-      { isFailedTestOverride: true, note: 'Used as a bird net only' },
-    ]);
-  });
-
-  it('asks for a reason when a failure arrives while the sheet is open', async () => {
-    const { farm, net } = await openProfile('manager');
-    await pressButton('Deploy');
-    await farm.sendOperations('manager', [
-      { op: 'net.update', payload: { id: net.id, ...FAILED_TEST } },
-    ]);
-    await screen.findByLabelText('Reason');
-
-    await pressButton('Confirm');
-
-    expect(await screen.findByText('Say why this net can be deployed.')).toBeOnTheScreen();
-  });
-
-  it('sends no note without an override', async () => {
-    const { farm, phone } = await openProfile('manager');
-    phone.network.setOffline(true);
-
-    await pressButton('Deploy');
-    await pressButton('Confirm');
-    await screen.findByRole('button', { name: 'Recover' });
-
-    const [operation] = await readStoredOperations(phone, farm.members.manager.id);
-    expect(operation?.payload).not.toHaveProperty('note');
   });
 });

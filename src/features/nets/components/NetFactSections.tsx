@@ -1,15 +1,15 @@
 import { Card, KeyValueRow, RowGroup, SectionHeading, ThemedText } from '../../../components/ui';
-import { formatCalendarDate } from '../../../domain/format';
+import {
+  getIdentityAttributes,
+  getOriginAttributes,
+  type ValuesByLabel,
+} from '../../../domain/netAttributes';
 import type { Net } from '../../../generated/zod.gen';
-
-function formatMeasure(value: number | undefined, unit: string): string | undefined {
-  return value === undefined ? undefined : `${value} ${unit}`;
-}
 
 interface FactSectionProps {
   title: string;
   /** Undefined values are left out. */
-  valuesByLabel: Record<string, string | undefined>;
+  valuesByLabel: ValuesByLabel;
 }
 
 function FactSection({ title, valuesByLabel }: FactSectionProps) {
@@ -31,26 +31,8 @@ function FactSection({ title, valuesByLabel }: FactSectionProps) {
 export function NetFactSections({ net }: { net: Net }) {
   return (
     <>
-      <FactSection
-        title="About this net"
-        valuesByLabel={{
-          Name: net.name,
-          Material: net.material,
-          'Mesh size': formatMeasure(net.meshMm, 'mm'),
-          Circumference: formatMeasure(net.circumferenceM, 'm'),
-          Depth: formatMeasure(net.depthM, 'm'),
-          Tag: net.tagUid === undefined ? 'No tag' : 'Linked',
-        }}
-      />
-      <FactSection
-        title="Origin"
-        valuesByLabel={{
-          Manufacturer: net.manufacturer,
-          Supplier: net.supplier,
-          'Serial number': net.serialNumber,
-          Purchased: net.purchaseDate && formatCalendarDate(net.purchaseDate),
-        }}
-      />
+      <FactSection title="About this net" valuesByLabel={getIdentityAttributes(net)} />
+      <FactSection title="Origin" valuesByLabel={getOriginAttributes(net)} />
       {net.note !== undefined && (
         <>
           <SectionHeading title="Note" />

@@ -2,18 +2,24 @@ import { useTodayNumber } from '../../../components/hooks/useNow';
 import { describeFailedTest, getDueBadge } from '../../../components/nets/netFlagBadges';
 import { useNetLocation } from '../../../components/nets/useNetLocation';
 import { Banner } from '../../../components/ui';
-import { getDueFlag, hasFailedTest } from '../../../domain/dueDates';
+import { getDueFlag, getDueStatus, hasFailedTest } from '../../../domain/dueDates';
 import { NET_FLAG_LABELS } from '../../../domain/labels';
 import type { Net } from '../../../generated/zod.gen';
+
+const KINDS = ['test', 'treatment'] as const;
+const FAILED_TEST_TEXT = 'It stays flagged until it passes a new strength test.';
+const MOVE_TEXT = 'Once it is ashore, logistics or a site manager logs the move.';
 
 export function NetFlagBanners({ net }: { net: Net }) {
   const todayNumber = useTodayNumber();
   const { location } = useNetLocation(net);
   const dueFlag = getDueFlag(net, todayNumber);
-  const dueLines = [
-    getDueBadge(net, 'test', todayNumber)?.label,
-    getDueBadge(net, 'treatment', todayNumber)?.label,
-  ].filter(Boolean);
+  const dueLines = KINDS.map((kind) => getDueBadge(net, kind, todayNumber)?.label).filter(Boolean);
+  const isDueNow = KINDS.some(
+    (kind) => getDueStatus(net, kind, todayNumber).state === 'never_done',
+  );
+  // A failed test ends the Deployed status, so Recover is not offered for this net.
+  const isAwaitingMove = location?.kind === 'cage' && net.status === 'in_repair' && !net.archived;
   return (
     <>
       {net.archived && (
@@ -28,14 +34,14 @@ export function NetFlagBanners({ net }: { net: Net }) {
         <Banner
           tone="danger"
           title={describeFailedTest(location)}
-          message="This net stays flagged until it passes a new strength test."
+          message={isAwaitingMove ? `${FAILED_TEST_TEXT} ${MOVE_TEXT}` : FAILED_TEST_TEXT}
         />
       )}
       {dueFlag && (
         <Banner
           tone={dueFlag === 'overdue' ? 'danger' : 'warning'}
           icon="time-outline"
-          title={NET_FLAG_LABELS[dueFlag]}
+          title={isDueNow ? undefined : NET_FLAG_LABELS[dueFlag]}
           message={dueLines.join('\n')}
         />
       )}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ThemedText, type ButtonAction } from '../../../components/ui';
+import { ThemedText, TouchTarget, type ButtonAction } from '../../../components/ui';
 import { theme } from '../../../theme/theme';
 
 interface NetListSummaryProps {
@@ -15,8 +15,12 @@ export function NetListSummary({ countText, actions }: NetListSummaryProps) {
       <ThemedText aria-live="polite" font="smallBold" color="textSecondary" style={styles.count}>
         {countText}
       </ThemedText>
-      {actions.map((action) => (
-        <Button key={action.label} {...action} variant="text" style={styles.action} />
+      {actions.map(({ label, onPress }) => (
+        <TouchTarget key={label} label={label} onPress={onPress} style={styles.action}>
+          <ThemedText font="smallBold" color="accent">
+            {label}
+          </ThemedText>
+        </TouchTarget>
       ))}
     </View>
   );
@@ -31,5 +35,5 @@ const styles = StyleSheet.create({
     minHeight: theme.size.control,
   },
   count: { flexGrow: 1 },
-  action: { paddingHorizontal: 0, paddingVertical: 0 },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { LocationInput } from '../../../components/form/LocationInput';
 import { useNetLocation } from '../../../components/nets/useNetLocation';
-import { LocationFormSheet } from '../../../components/sites/LocationFormSheet';
+import { CreatableLocationInput } from '../../../components/sites/CreatableLocationInput';
+import { SiteInput } from '../../../components/sites/SiteInput';
 import { InputGroup, OptionInput, ThemedText } from '../../../components/ui';
-import { isLocationKindAllowed, REQUIRED_LOCATION_KINDS } from '../../../domain/transitions';
+import { isLocationKindAllowed } from '../../../domain/transitions';
 import type { Net, NetStatus } from '../../../generated/zod.gen';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLocationsById, selectSites } from '../../../store/selectors';
@@ -26,14 +26,13 @@ interface NetLocationFieldsProps {
   net: Net | undefined;
 }
 
-/** The status, site and location, each of which limits the next. */
+/** The status, site and location. A status or site that rules out the location clears it. */
 export function NetLocationFields({ form: { control, setValue }, net }: NetLocationFieldsProps) {
   const statusField = useController({ control, name: 'status' }).field;
   const { field: locationField, fieldState } = useController({ control, name: 'locationId' });
   const sites = useAppSelector(selectSites);
   const location = useAppSelector((state) => selectLocationsById(state).get(locationField.value));
   const [chosenSiteId, setChosenSiteId] = useState(sites.length === 1 ? sites[0]?.id : undefined);
-  const [isAddingLocation, setIsAddingLocation] = useState(false);
   const status = net?.status ?? statusField.value;
   // The site is not sent: it follows from the location.
   const siteId = location?.siteId ?? chosenSiteId;
@@ -64,34 +63,15 @@ export function NetLocationFields({ form: { control, setValue }, net }: NetLocat
           onChange={changeStatus}
         />
       )}
-      <OptionInput
-        label="Site"
-        options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-        emptyMessage="There is no site yet. Add one under Sites & locations."
-        value={siteId}
-        onChange={changeSite}
-      />
-      <LocationInput
+      <SiteInput value={siteId} onChange={changeSite} />
+      <CreatableLocationInput
         label="Location"
         status={status}
         currentSiteId={siteId}
         value={locationField.value}
         errorMessage={fieldState.error?.message}
-        footerAction={{
-          label: 'New location',
-          icon: 'add',
-          onPress: () => setIsAddingLocation(true),
-        }}
         onChange={locationField.onChange}
       />
-      {isAddingLocation && (
-        <LocationFormSheet
-          siteId={siteId}
-          initialKind={REQUIRED_LOCATION_KINDS[status]}
-          onSaved={locationField.onChange}
-          onClose={() => setIsAddingLocation(false)}
-        />
-      )}
     </>
   );
 }

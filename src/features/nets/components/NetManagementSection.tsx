@@ -6,7 +6,7 @@ import { LinkRow, RowGroup, SectionHeading } from '../../../components/ui';
 import type { Net } from '../../../generated/zod.gen';
 import { useAppNavigation } from '../../../navigation/routes';
 
-/** A manager's less frequent actions. An archived net can still give up its tag and its record. */
+/** A manager's less frequent actions. An archived net keeps Service record and Unlink tag. */
 export function NetManagementSection({ net }: { net: Net }) {
   const navigation = useAppNavigation();
   const [operationName, setOperationName] = useState<NetOperationName>();

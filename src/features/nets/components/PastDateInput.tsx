@@ -13,13 +13,17 @@ interface PastDateInputProps {
 
 /** An optional day, no later than today. */
 export function PastDateInput({ control, name, label }: PastDateInputProps) {
-  const { value, onChange } = useController({ control, name }).field;
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const today = toCalendarDate(useNow());
   return (
     <DateInput
       label={label}
       value={value}
       maximumDate={today}
+      errorMessage={fieldState.error?.message}
       onChange={onChange}
       onClear={() => onChange(null)}
     />

@@ -6,14 +6,14 @@ import { DeployWarnings } from './DeployWarnings';
 import { ERROR_MESSAGES } from '../../../components/errorMessages';
 import { FormInput } from '../../../components/form/FormInput';
 import { FormSheet } from '../../../components/form/FormSheet';
-import { LocationInput } from '../../../components/form/LocationInput';
 import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
 import { StatusBadge } from '../../../components/nets/StatusBadge';
+import { CreatableLocationInput } from '../../../components/sites/CreatableLocationInput';
 import { BadgeRow, Banner, Button, Icon, Sheet } from '../../../components/ui';
 import { findDefaultDestination } from '../../../domain/defaultDestination';
 import { hasFailedTest } from '../../../domain/dueDates';
 import { createTextField } from '../../../domain/fieldSchemas';
-import { LOCATION_KIND_LABELS } from '../../../domain/labels';
+import { LOCATION_KIND_LABELS, STATUS_LABELS } from '../../../domain/labels';
 import { createQuickActionDraft } from '../../../domain/operations/drafts';
 import {
   QUICK_ACTION_RULES,
@@ -33,6 +33,13 @@ function createSchema(requiredKind: LocationKind | undefined, isOverride: boolea
       : z.string().optional(),
     note: isOverride ? createTextField(zReason, 'Say why this net can be deployed.') : z.string(),
   });
+}
+
+/** Why `action` no longer applies, after a sync changed the net under the open sheet. */
+function getUnavailableReason(net: Net, action: QuickAction): string | undefined {
+  if (net.archived) return ERROR_MESSAGES.net_archived;
+  if (QUICK_ACTION_RULES[action].fromStatuses.includes(net.status)) return undefined;
+  return `Its status is now ${STATUS_LABELS[net.status]}, so this action no longer applies.`;
 }
 
 interface QuickActionSheetProps {
@@ -57,6 +64,10 @@ export function QuickActionSheet({ net, action, onClose }: QuickActionSheetProps
     defaultValues: { toLocationId: findDefaultDestination(net, action, locations)?.id, note: '' },
   });
   const destination = useController({ control: form.control, name: 'toLocationId' });
+  // The sheet's own save changes the status too, just before it closes.
+  const unavailableReason = form.formState.isSubmitting
+    ? undefined
+    : getUnavailableReason(net, action);
 
   async function saveAction({ toLocationId, note }: { toLocationId?: string; note: string }) {
     // An optional destination that equals the net's location is not a move.
@@ -69,6 +80,15 @@ export function QuickActionSheet({ net, action, onClose }: QuickActionSheetProps
     confirmSaved(confirmation);
   }
 
+  const sheetProps = { title: question, form, saveLabel: 'Confirm', onSave: saveAction, onClose };
+
+  if (unavailableReason !== undefined) {
+    return (
+      <FormSheet {...sheetProps} isConfirmDisabled>
+        <Banner tone="warning" title="This net has just changed" message={unavailableReason} />
+      </FormSheet>
+    );
+  }
   if (isOverride && !isManager) {
     return (
       <Sheet
@@ -81,29 +101,25 @@ export function QuickActionSheet({ net, action, onClose }: QuickActionSheetProps
     );
   }
   return (
-    <FormSheet
-      title={question}
-      form={form}
-      saveLabel="Confirm"
-      isDestructive={isOverride}
-      onSave={saveAction}
-      onClose={onClose}
-    >
+    <FormSheet {...sheetProps} isDestructive={isOverride}>
       <BadgeRow>
         <StatusBadge status={net.status} />
         <Icon name="arrow-forward" size={18} />
         <StatusBadge status={toStatus} />
       </BadgeRow>
       {isOverride && (
-        <Banner
-          tone="danger"
-          title="This net failed its last strength test"
-          message="Your name and reason will appear in its history and in reports."
-        />
+        <>
+          <Banner
+            tone="danger"
+            title="This net failed its last strength test"
+            message="Your name and reason will appear in its history and in reports."
+          />
+          <FormInput control={form.control} name="note" label="Reason" multiline />
+        </>
       )}
       {action === 'deploy' && <DeployWarnings net={net} cageId={destination.field.value} />}
       {takesLocation && (
-        <LocationInput
+        <CreatableLocationInput
           label={requiredKind ? LOCATION_KIND_LABELS[requiredKind] : 'Location'}
           placeholder={requiredKind ? undefined : 'Leave it where it is'}
           status={toStatus}
@@ -114,7 +130,6 @@ export function QuickActionSheet({ net, action, onClose }: QuickActionSheetProps
           onChange={(id) => form.setValue('toLocationId', id, { shouldValidate: true })}
         />
       )}
-      {isOverride && <FormInput control={form.control} name="note" label="Reason" multiline />}
     </FormSheet>
   );
 }

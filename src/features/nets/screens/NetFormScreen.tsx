@@ -10,7 +10,11 @@ import { useServices } from '../../../components/hooks/useServices';
 import { Banner, SectionHeading } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { enqueueOperation, enqueueOperations } from '../../../store/outbox/outboxThunks';
+import {
+  checkOperation,
+  enqueueOperation,
+  enqueueOperations,
+} from '../../../store/outbox/outboxThunks';
 import { selectNet } from '../../../store/selectors';
 import { NetEarlierWorkFields } from '../components/NetEarlierWorkFields';
 import { NetLocationFields } from '../components/NetLocationFields';
@@ -25,6 +29,9 @@ import {
   toPayloadFields,
 } from '../netFormDrafts';
 import { getInitialFormValues, netFormSchema, type NetFormOutput } from '../netFormSchema';
+
+const FAILED_TEST_MESSAGE =
+  'Choose a day before the test that this net failed. Record a newer test with Log event.';
 
 export function NetFormScreen({ route, navigation }: ScreenProps<'NetForm'>) {
   const { netId, tagUid } = route.params ?? {};
@@ -49,7 +56,13 @@ export function NetFormScreen({ route, navigation }: ScreenProps<'NetForm'>) {
   async function updateNet(id: string, fields: NetFormOutput) {
     const changedFieldNames = listChangedFieldNames(initialValues, form.getValues());
     if (changedFieldNames.length > 0) {
-      await dispatch(enqueueOperation(buildUpdateDraft(id, fields, changedFieldNames)));
+      const draft = buildUpdateDraft(id, fields, changedFieldNames);
+      // The shared message for this error code is about Deploy.
+      if (dispatch(checkOperation(draft))?.errorCode === 'failed_test') {
+        form.setError('initialTestAt', { message: FAILED_TEST_MESSAGE });
+        return;
+      }
+      await dispatch(enqueueOperation(draft));
       confirmSaved(`${fields.code} saved`);
     }
     navigation.goBack();
@@ -84,7 +97,7 @@ export function NetFormScreen({ route, navigation }: ScreenProps<'NetForm'>) {
         autoCorrect={false}
         onNext={() => form.setFocus('name')}
       />
-      <FormInput control={form.control} name="name" label="Name" placeholder="Optional" />
+      <FormInput control={form.control} name="name" label="Name (optional)" />
       <NetLocationFields form={form} net={net} />
       <SectionHeading title="Optional details" />
       <NetMaintenanceFields form={form} />

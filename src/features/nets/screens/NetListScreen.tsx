@@ -1,11 +1,14 @@
-import { useCallback, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useTodayNumber } from '../../../components/hooks/useNow';
 import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshControl';
 import { NetCard } from '../../../components/nets/NetCard';
+import { NoNetsView } from '../../../components/nets/NoNetsView';
 import {
   Button,
   CardList,
+  EmptyView,
   ScreenLayout,
   type ButtonAction,
   type HeaderAction,
@@ -15,11 +18,8 @@ import { formatCount } from '../../../domain/format';
 import type { Net } from '../../../generated/zod.gen';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
-import { ListScrollReset } from '../components/ListScrollReset';
-import { LongPressNetCard } from '../components/LongPressNetCard';
 import { NetExportSheet } from '../components/NetExportSheet';
 import { NetFilterBar } from '../components/NetFilterBar';
-import { NetListEmptyView } from '../components/NetListEmptyView';
 import { NetListSummary } from '../components/NetListSummary';
 import { NetSearchInput } from '../components/NetSearchInput';
 import { useNetQuery } from '../useNetQuery';
@@ -33,6 +33,11 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
   const selection = useNetSelection();
   const [isExporting, setIsExporting] = useState(false);
 
+  const listRef = useRef<FlashListRef<Net>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [filter, query.searchText]);
+
   const canSelect = listBulkActions(member.role).length > 0 && !filter.isArchived;
   const isSelecting = canSelect && selection.isActive;
   const { selectedIds, toggleNet, startSelection } = selection;
@@ -42,62 +47,62 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
     [navigation],
   );
   const renderNet = useCallback(
-    ({ item: net }: { item: Net }) => {
-      const cardProps = { net, todayNumber };
-      if (isSelecting) {
-        return <NetCard {...cardProps} isSelected={selectedIds.has(net.id)} onPress={toggleNet} />;
-      }
-      if (!canSelect) return <NetCard {...cardProps} onPress={openNet} />;
-      return <LongPressNetCard {...cardProps} onPress={openNet} onLongPress={startSelection} />;
-    },
+    ({ item: net }: { item: Net }) => (
+      <NetCard
+        net={net}
+        todayNumber={todayNumber}
+        isSelected={isSelecting ? selectedIds.has(net.id) : undefined}
+        onPress={isSelecting ? toggleNet : openNet}
+        onLongPress={canSelect ? startSelection : undefined}
+      />
+    ),
     [todayNumber, isSelecting, canSelect, selectedIds, toggleNet, openNet, startSelection],
   );
 
-  const addAction: HeaderAction = {
-    label: 'Add net',
-    icon: 'add-circle-outline',
-    onPress: () => navigation.navigate('NetForm'),
-  };
-  const importAction: HeaderAction = {
-    label: 'Import',
-    icon: 'download-outline',
-    onPress: () => navigation.navigate('Import'),
-  };
-  const clearAction = query.isFiltered
-    ? { label: 'Clear filters', onPress: () => query.resetQuery() }
-    : undefined;
+  const openForm = () => navigation.navigate('NetForm');
+  const openImport = () => navigation.navigate('Import');
+  const clearAction = { label: 'Clear filters', onPress: () => query.resetQuery() };
 
   function listHeaderActions(): HeaderAction[] {
     if (isSelecting) {
       return [{ label: 'Cancel selection', icon: 'close', onPress: selection.cancelSelection }];
     }
-    const actions: HeaderAction[] = [];
-    if (nets.length > 0) {
-      actions.push({ label: 'Export', icon: 'share-outline', onPress: () => setIsExporting(true) });
+    // Before the first net, NoNetsView has this button.
+    if (!isManager || !query.hasAnyNets) return [];
+    return [{ label: 'Add net', icon: 'add', isLabelShown: true, onPress: openForm }];
+  }
+
+  function listSummaryActions(): ButtonAction[] {
+    if (isSelecting) {
+      return nets.every(({ id }) => selectedIds.has(id))
+        ? [{ label: 'Deselect all', onPress: () => selection.deselectNets(nets) }]
+        : [{ label: 'Select all', onPress: () => selection.selectNets(nets) }];
     }
-    // Before the first net, the empty view offers these two as labelled buttons.
-    if (isManager && query.hasAnyNets) actions.push(importAction, addAction);
-    return actions;
+    // Clear filters takes the space of Import, because four actions do not fit in the row.
+    const canImport = isManager && !query.isFiltered;
+    return [
+      canImport && { label: 'Import', onPress: openImport },
+      { label: 'Export', onPress: () => setIsExporting(true) },
+      canSelect && { label: 'Select', onPress: () => startSelection() },
+    ].filter((action) => action !== false);
   }
 
-  function getSelectAction(): ButtonAction {
-    if (!isSelecting) return { label: 'Select', onPress: () => startSelection() };
-    return nets.every(({ id }) => selectedIds.has(id))
-      ? { label: 'Deselect all', onPress: () => selection.deselectNets(nets) }
-      : { label: 'Select all', onPress: () => selection.selectNets(nets) };
-  }
-
-  const summaryActions = [clearAction, canSelect ? getSelectAction() : undefined];
-  const listHeader = (
-    <>
-      <ListScrollReset resetKey={JSON.stringify([filter, query.searchText])} />
-      {nets.length > 0 && (
-        <NetListSummary
-          countText={formatCount(nets.length, 'net')}
-          actions={summaryActions.filter((action) => action !== undefined)}
-        />
-      )}
-    </>
+  const summary = (
+    <NetListSummary
+      countText={formatCount(nets.length, 'net')}
+      actions={query.isFiltered ? [clearAction, ...listSummaryActions()] : listSummaryActions()}
+    />
+  );
+  const emptyView = query.isFiltered ? (
+    <EmptyView
+      icon="search-outline"
+      tone="neutral"
+      title="No nets match"
+      message="Try another code or name, or fewer filters."
+      actions={[clearAction]}
+    />
+  ) : (
+    <NoNetsView onAdd={openForm} onImport={openImport} />
   );
   const footer = isSelecting && (
     <Button
@@ -121,17 +126,13 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
         </>
       )}
       <CardList
+        ref={listRef}
         data={nets}
         keyExtractor={({ id }) => id}
         renderItem={renderNet}
         refreshControl={refreshControl}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={
-          <NetListEmptyView
-            clearAction={clearAction}
-            addActions={isManager ? [addAction, importAction] : []}
-          />
-        }
+        ListHeaderComponent={nets.length > 0 ? summary : null}
+        ListEmptyComponent={emptyView}
       />
       {isExporting && <NetExportSheet nets={nets} onClose={() => setIsExporting(false)} />}
     </ScreenLayout>

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { archiveFarmNet } from '../../../../tests/support/netActions';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import type { TestFarm } from '../../../../tests/support/testFarm';
@@ -116,7 +117,7 @@ describe('a location with a net', () => {
   it('says that an archived net prevents a delete', async () => {
     const { farm, net } = await openOccupiedLocation();
 
-    await farm.sendOperations('manager', [{ op: 'net.archive', payload: { id: net.id } }]);
+    await archiveFarmNet(farm, net);
 
     expect(
       await screen.findByText(/^To delete this location, first move its 1 archived net/),

@@ -91,7 +91,7 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
         </SiteFormSheet>
       )}
       {isAddingLocation && (
-        <LocationFormSheet siteId={siteId} onClose={() => setIsAddingLocation(false)} />
+        <LocationFormSheet initialSiteId={siteId} onClose={() => setIsAddingLocation(false)} />
       )}
       {editedLocation && (
         <LocationFormSheet location={editedLocation} onClose={closeLocationForm}>

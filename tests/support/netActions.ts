@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
-import { renderAppAs } from '../../../../tests/support/renderApp';
-import type { TestFarm } from '../../../../tests/support/testFarm';
-import { chooseOption, openTab, pressButton } from '../../../../tests/support/userActions';
-import { findNetByCode } from '../../../domain/records/queries';
-import type { Net, NetEvent, Role } from '../../../generated/zod.gen';
-import { OutboxStorage } from '../../../store/outbox/OutboxStorage';
+import { renderAppAs } from './renderApp';
+import type { TestFarm } from './testFarm';
+import { chooseOption, openTab, pressButton } from './userActions';
+import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { findNetByCode } from '../../src/domain/records/queries';
+import type { Net, Role } from '../../src/generated/zod.gen';
+import { OutboxStorage } from '../../src/store/outbox/OutboxStorage';
+
+export type NetFields = Parameters<TestFarm['createNet']>[0];
 
 export async function openNetListAs(farm: TestFarm, role: Role): Promise<FakeServices> {
   const phone = await renderAppAs(farm, role);
@@ -22,10 +24,25 @@ export async function openNetProfileAs(farm: TestFarm, role: Role): Promise<Fake
   return phone;
 }
 
+/** Returns a function that creates a farm with the net N-001, and opens its profile as `role`. */
+export function createProfileOpener(createFarm: () => Promise<TestFarm>) {
+  return async (role: Role, fields?: NetFields) => {
+    const farm = await createFarm();
+    const { cage, warehouse } = farm.locationIds;
+    const locationId = fields?.status === 'storage' ? warehouse : cage;
+    const net = await farm.createNet({ locationId, ...fields });
+    return { farm, net, phone: await openNetProfileAs(farm, role) };
+  };
+}
+
 /** Opens the picker or filter chip named `label`, and chooses `optionLabel`. */
 export async function pickOption(label: string, optionLabel: string): Promise<void> {
   await pressButton(new RegExp(`^${label}:`));
   await chooseOption(new RegExp(`^${optionLabel}`));
+}
+
+export function archiveFarmNet(farm: TestFarm, { id }: Net): Promise<void> {
+  return farm.sendOperations('manager', [{ op: 'net.archive', payload: { id } }]);
 }
 
 /** Waits until the server's N-001 has `version`. */
@@ -34,15 +51,6 @@ export async function waitForServerNet(farm: TestFarm, version: number): Promise
     const net = findNetByCode(await farm.pullRecords(), 'N-001');
     expect(net?.version).toBe(version);
     return net;
-  });
-}
-
-/** Waits until the server has an event, and returns all that it has. */
-export async function waitForServerEvents(farm: TestFarm): Promise<NetEvent[]> {
-  return waitFor(async () => {
-    const events = [...(await farm.pullRecords()).eventsByNetId.values()].flat();
-    expect(events).not.toEqual([]);
-    return events;
   });
 }
 
