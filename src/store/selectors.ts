@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { sortNaturally } from '../domain/naturalSort';
+import { sortKeysNaturally, sortNaturally } from '../domain/naturalSort';
 import { replayOperations } from '../domain/operations/replayOperations';
 import type { FarmRecords } from '../domain/records/farmRecords';
 import type { Operation } from '../generated/zod.gen';
@@ -75,10 +75,15 @@ export const selectLocations = createSelector(selectLocationsById, (locations) =
   listUndeletedByName(locations),
 );
 
+let sortedNetCodes: readonly string[] = [];
+
 // The code index changes only when a code does, so a status change causes no sort.
 const selectSortedNetIds = createSelector(
   (state: RootState) => selectRecords(state).netIdsByCode,
-  (netIdsByCode) => sortNaturally(netIdsByCode, ([code]) => code).map(([, netId]) => netId),
+  (netIdsByCode) => {
+    sortedNetCodes = sortKeysNaturally(netIdsByCode, sortedNetCodes);
+    return sortedNetCodes.map((code) => netIdsByCode.get(code)).filter((id) => id !== undefined);
+  },
 );
 
 /** Every net by code, archived ones included. */

@@ -53,31 +53,51 @@ export function filterActivity(
 /** Points at the latest event of one list that is not yet merged. */
 interface Cursor {
   events: SortedEvents;
-  index: number;
-  event: NetEvent;
+  listIndex: number;
+  eventIndex: number;
+  /** -Infinity once the list is exhausted. */
   timeMs: number;
 }
 
-function createCursor(events: SortedEvents, index: number): Cursor | undefined {
-  const event = events[index];
-  return event && { events, index, event, timeMs: Date.parse(event.at) };
+function createCursor(events: SortedEvents, listIndex: number, eventIndex: number): Cursor {
+  const event = events[eventIndex];
+  return { events, listIndex, eventIndex, timeMs: event ? Date.parse(event.at) : -Infinity };
+}
+
+function isLater(left: Cursor, right: Cursor): boolean {
+  return left.timeMs === right.timeMs
+    ? left.listIndex > right.listIndex
+    : left.timeMs > right.timeMs;
+}
+
+/** Replaces the root of a binary heap that has its latest cursor first. */
+function replaceHeapRoot(heap: Cursor[], cursor: Cursor): void {
+  let index = 0;
+  for (;;) {
+    const left = heap[2 * index + 1];
+    const right = heap[2 * index + 2];
+    const child = left && right && isLater(right, left) ? right : left;
+    if (!child || isLater(cursor, child)) break;
+    heap[index] = child;
+    index = 2 * index + (child === left ? 1 : 2);
+  }
+  heap[index] = cursor;
 }
 
 /** The latest `limit` matches, oldest first. A k-way merge, which starts at the lists' ends. */
 export function listLatestEvents({ eventLists }: ActivityMatches, limit: number): NetEvent[] {
-  const cursors = eventLists
-    .map((events) => createCursor(events, events.length - 1))
-    .filter((cursor) => cursor !== undefined)
-    .sort((left, right) => left.timeMs - right.timeMs);
+  // A sorted array is a valid heap.
+  const heap = eventLists
+    .filter((events) => events.length > 0)
+    .map((events, listIndex) => createCursor(events, listIndex, events.length - 1))
+    .sort((left, right) => (isLater(left, right) ? -1 : 1));
   const latestEvents: NetEvent[] = [];
   while (latestEvents.length < limit) {
-    const cursor = cursors.pop();
-    if (!cursor) break;
-    latestEvents.push(cursor.event);
-    const nextCursor = createCursor(cursor.events, cursor.index - 1);
-    if (!nextCursor) continue;
-    const position = findPartitionIndex(cursors, ({ timeMs }) => timeMs <= nextCursor.timeMs);
-    cursors.splice(position, 0, nextCursor);
+    const cursor = heap[0];
+    const event = cursor?.events[cursor.eventIndex];
+    if (!cursor || !event) break;
+    latestEvents.push(event);
+    replaceHeapRoot(heap, createCursor(cursor.events, cursor.listIndex, cursor.eventIndex - 1));
   }
   return latestEvents.reverse();
 }
