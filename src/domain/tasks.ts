@@ -64,9 +64,9 @@ export function describeDueDate(task: Task): string {
   return `Due ${formatDate(parseCalendarDate(task.dueDate))}`;
 }
 
-/** Such as "Monday 15 March 2027". */
+/** Such as "Mon 15 March 2027". */
 export function formatLongDueDate(task: Task): string {
-  return format(parseCalendarDate(task.dueDate), 'EEEE d MMMM yyyy');
+  return format(parseCalendarDate(task.dueDate), 'EEE d MMMM yyyy');
 }
 
 /** Such as "2 days overdue". Undefined for a task that is finished or due after today. */

@@ -32,7 +32,8 @@ export function AcceptInvitationScreen({ route }: SignedOutScreenProps<'AcceptIn
       onSave={(request) => dispatch(acceptInvitation(request))}
     >
       <ThemedText color="textSecondary">
-        Use the address and the code from your invitation email.
+        Use the address and the code from your invitation email. If it is missing or has expired,
+        ask your site manager to resend it.
       </ThemedText>
       <FormInput
         {...OWN_EMAIL_INPUT_PROPS}
@@ -45,7 +46,6 @@ export function AcceptInvitationScreen({ route }: SignedOutScreenProps<'AcceptIn
         control={control}
         name="verificationCode"
         label="Invitation code"
-        hint="Missing or expired? Ask your site manager."
         onNext={() => setFocus('name')}
       />
       <FormInput

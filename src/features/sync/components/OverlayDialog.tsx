@@ -1,7 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../../components/hooks/useAndroidBack';
 import { IconCircle, ThemedText } from '../../../components/ui';
 import { theme } from '../../../theme/theme';
 
@@ -23,14 +24,7 @@ export function OverlayDialog({ title, onClose, children }: OverlayDialogProps) 
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   return (
     <View

@@ -56,6 +56,12 @@ describe('for the crew', () => {
     await expectTaskTitles(['Inspection · N-001']);
   });
 
+  it('tells logistics why they get no tasks', async () => {
+    await openTasksAs('logistics');
+
+    expect(await screen.findByText(/go to workshop staff and divers/)).toBeVisible();
+  });
+
   it('offers no way to create a task', async () => {
     await openTasksAs('diver');
     await screen.findByText('No open tasks');

@@ -30,7 +30,7 @@ describe('a task due 2027-03-15, on a phone west of UTC', () => {
   it('shows 15 March on its own screen', async () => {
     await pressButton(/^Inspection · N-001/);
 
-    expect(await screen.findByText('Monday 15 March 2027')).toBeVisible();
+    expect(await screen.findByText('Mon 15 March 2027')).toBeVisible();
   });
 });
 

@@ -1,4 +1,6 @@
 import { EmptyView } from '../../../components/ui';
+import { canBeAssigned } from '../../../domain/operations/taskRules';
+import { zTaskType } from '../../../generated/zod.gen';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
 
@@ -10,7 +12,7 @@ interface EmptyTaskListProps {
 
 export function EmptyTaskList({ isFinishedList, isFiltered, onClearFilter }: EmptyTaskListProps) {
   const navigation = useAppNavigation();
-  const { isManager } = useSession();
+  const { member, isManager } = useSession();
   if (isFiltered) {
     return (
       <EmptyView
@@ -30,6 +32,7 @@ export function EmptyTaskList({ isFinishedList, isFiltered, onClearFilter }: Emp
       />
     );
   }
+  const canHaveTasks = zTaskType.options.some((type) => canBeAssigned(member, type));
   return isManager ? (
     <EmptyView
       icon="checkbox-outline"
@@ -43,7 +46,11 @@ export function EmptyTaskList({ isFinishedList, isFiltered, onClearFilter }: Emp
     <EmptyView
       icon="checkbox-outline"
       title="No open tasks"
-      message="When a site manager gives you a task, it appears here."
+      message={
+        canHaveTasks
+          ? 'When a site manager gives you a task, it appears here.'
+          : 'Tasks are washes and inspections, so they go to workshop staff and divers.'
+      }
     />
   );
 }
