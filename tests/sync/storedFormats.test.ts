@@ -4,6 +4,7 @@ import settingsItems from './fixtures/settingsV1.json';
 import { TestApp } from './support/TestApp';
 import { MemoryBackend } from '../../dev/fakes/StorageBackend';
 import { listRows } from '../../src/domain/records/recordChanges';
+import { zRecords } from '../../src/generated/zod.gen';
 import { loadAlertSettings } from '../../src/store/alerts/alertThunks';
 import { selectPendingEntries } from '../../src/store/outbox/outboxSlice';
 import { OPERATION_NAMES } from '../contract/random/RequestGenerator';
@@ -44,6 +45,12 @@ describe('format version 1', () => {
       shifts: [{ locationDenied: true }],
       alerts: [{ kind: 'test_failed' }],
     });
+  });
+
+  it('gives rows with every field that the app now requires', async () => {
+    const app = await openFixturesOffline();
+
+    expect(zRecords.safeParse(listRows(app.state.cache.records)).error).toBeUndefined();
   });
 
   it('gives the time of the last pull', async () => {
