@@ -3,10 +3,44 @@ package tests
 import (
 	"testing"
 
+	"golang.org/x/sync/errgroup"
+
 	"netloft/server/internal/apitest"
 	"netloft/server/internal/domain"
 	"netloft/server/internal/expect"
+	"netloft/server/internal/postgres"
 )
+
+func migrateDatabase(t *testing.T, databaseURL string) error {
+	t.Helper()
+	store, err := postgres.Open(t.Context(), databaseURL)
+	if err == nil {
+		store.Close()
+	}
+	return err
+}
+
+func TestSeveralInstancesCanMigrateAnEmptyDatabaseAtOnce(t *testing.T) {
+	t.Parallel()
+	databaseURL := apitest.CreateDatabase(t)
+	var instances errgroup.Group
+
+	for range 3 {
+		instances.Go(func() error { return migrateDatabase(t, databaseURL) })
+	}
+
+	expect.NoError(t, instances.Wait())
+}
+
+func TestADatabaseFromANewerServerIsRefused(t *testing.T) {
+	t.Parallel()
+	databaseURL := apitest.CreateDatabase(t)
+	expect.NoError(t, migrateDatabase(t, databaseURL))
+	_, err := apitest.Connect(t, databaseURL).Exec(t.Context(), "INSERT INTO goose_db_version (version_id, is_applied) VALUES (999, true)")
+	expect.NoError(t, err)
+
+	expect.ErrorContains(t, migrateDatabase(t, databaseURL), "version=999 is newer")
+}
 
 func TestTheDatabaseItselfRefuses(t *testing.T) {
 	t.Parallel()

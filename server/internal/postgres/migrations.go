@@ -4,6 +4,7 @@ import (
 	"context"
 	"embed"
 	"errors"
+	"fmt"
 	"io/fs"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -30,6 +31,18 @@ func applyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
 	if err != nil {
 		return err
 	}
-	_, err = provider.Up(ctx)
+	if _, err = provider.Up(ctx); err == nil {
+		err = checkSchemaVersion(ctx, provider)
+	}
 	return errors.Join(err, provider.Close())
+}
+
+// checkSchemaVersion keeps an older server from writing records under rules that a newer one replaced.
+func checkSchemaVersion(ctx context.Context, provider *goose.Provider) error {
+	databaseVersion, serverVersion, err := provider.GetVersions(ctx)
+	if err == nil && databaseVersion > serverVersion {
+		return fmt.Errorf("schema version=%d is newer than this server's version=%d; run the newer server or restore a backup",
+			databaseVersion, serverVersion)
+	}
+	return err
 }
