@@ -11,6 +11,7 @@ import { ImportScreen } from '../features/import/screens/ImportScreen';
 import { InventoryScreen } from '../features/inventory/screens/InventoryScreen';
 import { StockTakeScreen } from '../features/inventory/screens/StockTakeScreen';
 import { NetFormScreen } from '../features/nets/screens/NetFormScreen';
+import { NetListScreen } from '../features/nets/screens/NetListScreen';
 import { NetProfileScreen } from '../features/nets/screens/NetProfileScreen';
 import { MemberDetailScreen } from '../features/people/screens/MemberDetailScreen';
 import { PeopleScreen } from '../features/people/screens/PeopleScreen';
@@ -35,6 +36,7 @@ export function SignedInStack() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="FilteredNetList" component={NetListScreen} />
       <Stack.Screen name="NetProfile" component={NetProfileScreen} />
       <Stack.Screen name="LogEvent" component={LogEventScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />

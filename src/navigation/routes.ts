@@ -28,6 +28,8 @@ export type TabParamList = {
 
 export type SignedInParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** The Net list, pushed over the screen that chose its filter, so that Back returns there. */
+  FilteredNetList: { filter: NetFilter };
   NetProfile: { netId: string };
   /** Edits `netId`, or creates a net and links `tagUid` to it. */
   NetForm: { netId?: string; tagUid?: string } | undefined;

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-export interface Tone {
+interface Tone {
   foreground: string;
   background: string;
 }

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { DISCARD_QUESTION } from './discardQuestion';
 import { useFormSubmit } from './useFormSubmit';
 import { DetailScreenLayout } from '../DetailScreenLayout';
-import { Banner, Button, ConfirmationSheet, ThemedText } from '../ui';
+import { Banner, Button, ConfirmationSheet, ThemedText, useBlockTouches } from '../ui';
 
 interface FormScreenLayoutProps<Values extends FieldValues, Output> {
   title: string;
@@ -27,6 +27,7 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
   ...headerProps
 }: FormScreenLayoutProps<Values, Output>) {
   const navigation = useNavigation();
+  const blockTouches = useBlockTouches();
   const { isDirty, errors } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isSavingRef = useRef(false);
@@ -38,6 +39,7 @@ export function FormScreenLayout<Values extends FieldValues, Output>({
     isSavingRef.current = true;
     try {
       await onSave(values);
+      blockTouches();
     } finally {
       isSavingRef.current = false;
     }

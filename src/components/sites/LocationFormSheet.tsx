@@ -19,6 +19,7 @@ import { enqueueOperation } from '../../store/outbox/outboxThunks';
 import { selectLocations, selectSites } from '../../store/selectors';
 import { FormInput } from '../form/FormInput';
 import { FormSheet } from '../form/FormSheet';
+import { pickEditedValues } from '../form/pickEditedValues';
 import { useConfirmSaved } from '../hooks/useConfirmSaved';
 import { useServices } from '../hooks/useServices';
 
@@ -83,7 +84,7 @@ export function LocationFormSheet({
     await dispatch(
       enqueueOperation(
         location
-          ? { op: 'location.update', payload: { id, name, kind } }
+          ? { op: 'location.update', payload: { id, ...pickEditedValues(form, { name, kind }) } }
           : { op: 'location.create', payload: { id, ...values } },
       ),
     );

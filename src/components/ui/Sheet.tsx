@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { MAX_HEADER_FONT_SCALE, ThemedText } from './ThemedText';
-import { TouchBlocker, useBlockTouchesOnUnmount } from './TouchBlocker';
+import { TouchBlocker, useBlockTouches } from './TouchBlocker';
 import { useSlideIn } from './useSlideIn';
 import { theme } from '../../theme/theme';
 
@@ -34,7 +34,8 @@ interface SheetProps {
 export function Sheet({ title, onClose, children, footer, isScrollable = true }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { slideStyle, isSliding } = useSlideIn();
-  useBlockTouchesOnUnmount();
+  const blockTouches = useBlockTouches();
+  useEffect(() => () => blockTouches(), [blockTouches]);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView

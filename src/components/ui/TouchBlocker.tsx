@@ -3,17 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 export const DOUBLE_TAP_INTERVAL_MS = 300;
 
-const BlockTouchesContext = createContext<(() => void) | undefined>(undefined);
+const BlockTouchesContext = createContext<() => void>(() => undefined);
 
 /** Covers its parent, so that the second tap of a double tap reaches no control. */
 export function TouchBlocker() {
   return <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
-/** Briefly blocks touches on the screen that appears from under the calling component. */
-export function useBlockTouchesOnUnmount(): void {
-  const blockTouches = useContext(BlockTouchesContext);
-  useEffect(() => () => blockTouches?.(), [blockTouches]);
+/** Returns a function that briefly blocks touches, for when a tap replaces what was under it. */
+export function useBlockTouches(): () => void {
+  return useContext(BlockTouchesContext);
 }
 
 export function TouchBlockerProvider({ children }: { children: ReactNode }) {

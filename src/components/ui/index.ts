@@ -30,6 +30,6 @@ export { Sheet } from './Sheet';
 export { EmptyView, ErrorView, LoadingView } from './StateViews';
 export { ThemedText } from './ThemedText';
 export { ToastProvider, useToast } from './Toast';
-export { TouchBlockerProvider } from './TouchBlocker';
+export { TouchBlockerProvider, useBlockTouches } from './TouchBlocker';
 export { TouchTarget } from './TouchTarget';
 export { TwoColumnGrid } from './TwoColumnGrid';

@@ -22,21 +22,3 @@ export function buildCreateDrafts(
   if (tagUid === undefined) return [createDraft];
   return [createDraft, { op: 'net.link_tag', payload: { id, tagUid } }];
 }
-
-export function listChangedFieldNames(initialValues: NetFormValues, values: NetFormValues) {
-  const fieldNames = Object.keys(initialValues) as (keyof NetFormValues)[];
-  return fieldNames.filter((name) => values[name] !== initialValues[name]);
-}
-
-/**
- * Holds only `changedFieldNames`, so that the edit neither overwrites another member's change nor
- * moves the timestamp of an untouched day to noon.
- */
-export function buildUpdateDraft(
-  id: string,
-  fields: NetFormOutput,
-  changedFieldNames: readonly (keyof NetFormOutput)[],
-): OperationDraft {
-  const changes = Object.fromEntries(changedFieldNames.map((name) => [name, fields[name]]));
-  return { op: 'net.update', payload: { ...changes, id } };
-}

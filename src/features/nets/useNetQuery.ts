@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { filterNets, searchNets, type NetFilter } from '../../domain/netFilter';
-import type { TabScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllNets } from '../../store/selectors';
 
 /** The Net list's search text and filter, and the nets that match both. */
-export function useNetQuery({ route, navigation }: TabScreenProps<'NetList'>, todayNumber: number) {
+export function useNetQuery(routeFilter: NetFilter | undefined, todayNumber: number) {
+  const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<NetFilter>({});
 
@@ -15,7 +16,6 @@ export function useNetQuery({ route, navigation }: TabScreenProps<'NetList'>, to
     setFilter(newFilter);
   }
 
-  const routeFilter = route.params?.filter;
   const [previousRouteFilter, setPreviousRouteFilter] = useState<NetFilter>();
   if (routeFilter !== previousRouteFilter) {
     setPreviousRouteFilter(routeFilter);

@@ -35,6 +35,16 @@ it.each([
   for (const code of expectedCodes) expect(screen.getByText(code)).toBeOnTheScreen();
 });
 
+it('returns to Inventory from the Net list', async () => {
+  await openInventoryAsDiver();
+  await pressButton('Cage 1, 2 nets');
+  await screen.findByText('N-001');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Inventory' })).toBeOnTheScreen();
+});
+
 it('lists a location that has no nets', async () => {
   await openInventoryAsDiver();
 

@@ -26,7 +26,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
     const { site, location } = entry;
     function openNets(status?: NetStatus) {
       const filter = { siteId: site.id, locationId: location?.id, status };
-      navigation.popTo('Tabs', { screen: 'NetList', params: { filter } });
+      navigation.navigate('FilteredNetList', { filter });
     }
     return location ? (
       <LocationInventoryCard location={location} entry={entry} onOpenNets={openNets} />

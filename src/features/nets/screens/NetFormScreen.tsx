@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormInput } from '../../../components/form/FormInput';
 import { FormScreenLayout } from '../../../components/form/FormScreenLayout';
+import { pickEditedValues } from '../../../components/form/pickEditedValues';
 import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
 import { useGetNow } from '../../../components/hooks/useNow';
 import { useServices } from '../../../components/hooks/useServices';
@@ -22,12 +22,7 @@ import { NetMaintenanceFields } from '../components/NetMaintenanceFields';
 import { NetNotFoundView } from '../components/NetNotFoundView';
 import { NetOriginFields } from '../components/NetOriginFields';
 import { NetSizeFields } from '../components/NetSizeFields';
-import {
-  buildCreateDrafts,
-  buildUpdateDraft,
-  listChangedFieldNames,
-  toPayloadFields,
-} from '../netFormDrafts';
+import { buildCreateDrafts, toPayloadFields } from '../netFormDrafts';
 import { getInitialFormValues, netFormSchema, type NetFormOutput } from '../netFormSchema';
 
 const FAILED_TEST_MESSAGE =
@@ -42,9 +37,10 @@ export function NetFormScreen({ route, navigation }: ScreenProps<'NetForm'>) {
   const net = useAppSelector((state) =>
     netId === undefined ? undefined : selectNet(state, netId),
   );
-  // Fixed when the form opens, so that a change from a sync is not taken for the user's own.
-  const [initialValues] = useState(() => getInitialFormValues(net));
-  const form = useForm({ resolver: zodResolver(netFormSchema), defaultValues: initialValues });
+  const form = useForm({
+    resolver: zodResolver(netFormSchema),
+    defaultValues: getInitialFormValues(net),
+  });
 
   async function createNet(fields: NetFormOutput) {
     const id = createId();
@@ -54,9 +50,9 @@ export function NetFormScreen({ route, navigation }: ScreenProps<'NetForm'>) {
   }
 
   async function updateNet(id: string, fields: NetFormOutput) {
-    const changedFieldNames = listChangedFieldNames(initialValues, form.getValues());
-    if (changedFieldNames.length > 0) {
-      const draft = buildUpdateDraft(id, fields, changedFieldNames);
+    const changes = pickEditedValues(form, fields);
+    if (Object.keys(changes).length > 0) {
+      const draft = { op: 'net.update', payload: { ...changes, id } } as const;
       // The shared message for this error code is about Deploy.
       if (dispatch(checkOperation(draft))?.errorCode === 'failed_test') {
         form.setError('initialTestAt', { message: FAILED_TEST_MESSAGE });

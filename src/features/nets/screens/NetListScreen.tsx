@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import { useTodayNumber } from '../../../components/hooks/useNow';
 import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshControl';
 import { NetCard } from '../../../components/nets/NetCard';
@@ -16,7 +17,11 @@ import {
 import { listBulkActions } from '../../../domain/bulkActions';
 import { formatCount } from '../../../domain/format';
 import type { Net } from '../../../generated/zod.gen';
-import type { TabScreenProps } from '../../../navigation/routes';
+import {
+  useAppNavigation,
+  type ScreenProps,
+  type TabScreenProps,
+} from '../../../navigation/routes';
 import { useSession } from '../../../store/hooks';
 import { NetExportSheet } from '../components/NetExportSheet';
 import { NetFilterBar } from '../components/NetFilterBar';
@@ -25,11 +30,14 @@ import { NetSearchInput } from '../components/NetSearchInput';
 import { useNetQuery } from '../useNetQuery';
 import { useNetSelection } from '../useNetSelection';
 
-export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) {
+export function NetListScreen({
+  route,
+}: TabScreenProps<'NetList'> | ScreenProps<'FilteredNetList'>) {
+  const navigation = useAppNavigation();
   const { member, isManager } = useSession();
   const todayNumber = useTodayNumber();
   const refreshControl = useSyncRefreshControl();
-  const { nets, filter, ...query } = useNetQuery({ route, navigation }, todayNumber);
+  const { nets, filter, ...query } = useNetQuery(route.params?.filter, todayNumber);
   const selection = useNetSelection();
   const [isExporting, setIsExporting] = useState(false);
 
@@ -112,8 +120,9 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
       onPress={() => navigation.navigate('ScanMany', { isFromList: true })}
     />
   );
+  const Layout = route.name === 'NetList' ? ScreenLayout : DetailScreenLayout;
   return (
-    <ScreenLayout
+    <Layout
       title={isSelecting ? `${selectedIds.size} selected` : 'Nets'}
       headerActions={listHeaderActions()}
       footer={footer}
@@ -135,6 +144,6 @@ export function NetListScreen({ route, navigation }: TabScreenProps<'NetList'>) 
         ListEmptyComponent={emptyView}
       />
       {isExporting && <NetExportSheet nets={nets} onClose={() => setIsExporting(false)} />}
-    </ScreenLayout>
+    </Layout>
   );
 }

@@ -125,13 +125,13 @@ describe('a location with a net', () => {
     expect(screen.queryByRole('button', { name: 'Delete location' })).toBeNull();
   });
 
-  it('asks before the link to its nets discards a typed name', async () => {
+  it('hides the link to its nets, which would discard a typed name', async () => {
     await openOccupiedLocation();
-    await typeText('Location name', 'North cage');
+    await screen.findByRole('button', { name: 'Show nets' });
 
-    await pressButton('Show nets');
+    await typeText('Location name', 'Cage 9');
 
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Show nets' })).toBeNull());
   });
 
   it('links to its nets', async () => {

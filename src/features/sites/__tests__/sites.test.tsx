@@ -61,6 +61,23 @@ it('saves a licence number', async () => {
   });
 });
 
+it("keeps another phone's rename when only the licence number is edited", async () => {
+  const farm = await openSites();
+  await openSiteForm();
+  await typeText(/^Licence number/, '31204');
+  await farm.sendOperations('manager', [
+    { op: 'site.update', payload: { id: farm.siteId, name: 'Hitra' } },
+  ]);
+  await screen.findByRole('heading', { name: 'Hitra' });
+
+  await pressButton('Save site');
+
+  await waitFor(async () => {
+    const { sites } = await farm.pullRecords();
+    expect(sites.get(farm.siteId)).toMatchObject({ name: 'Hitra', licenceNumber: '31204' });
+  });
+});
+
 it('deletes a site that has no nets', async () => {
   await openSites();
   await openSiteForm();

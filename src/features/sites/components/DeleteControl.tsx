@@ -1,75 +1,45 @@
-import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 
-import { RemainingNetsBanner } from './RemainingNetsBanner';
-import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
-import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
+import type { DeleteTarget } from './DeleteSheet';
 import { selectNetCounts } from '../../../components/sites/selectNetCounts';
-import { Button, ConfirmationSheet } from '../../../components/ui';
+import { Banner, Button } from '../../../components/ui';
 import type { NetFilter } from '../../../domain/netFilter';
 import { describeRequiredMove } from '../../../domain/siteContents';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { enqueueOperation } from '../../../store/outbox/outboxThunks';
-
-const CONFIRMATION_MESSAGES = {
-  site: 'Its locations are deleted too. History keeps their names. This cannot be undone.',
-  location: 'History keeps its name. This cannot be undone.',
-};
+import { useAppSelector } from '../../../store/hooks';
 
 interface DeleteControlProps {
-  recordType: 'site' | 'location';
-  record: { id: string; name: string };
-  /** Closes the sheet that holds this control. */
-  onClose: () => void;
-  onDeleted?: () => void;
+  target: DeleteTarget;
+  onDelete: (target: DeleteTarget) => void;
+  onShowNets: (filter: NetFilter) => void;
 }
 
-/** A Delete button, or the reason why nets prevent the delete. */
-export function DeleteControl({
-  recordType,
-  record: { id, name },
-  onClose,
-  onDeleted,
-}: DeleteControlProps) {
-  const dispatch = useAppDispatch();
-  const confirmSaved = useConfirmSaved();
+/** An edit form's Delete button, or the reason why nets prevent the delete. It requires a FormProvider. */
+export function DeleteControl({ target, onDelete, onShowNets }: DeleteControlProps) {
+  const { recordType, id } = target;
+  const { isDirty } = useFormState();
   const netCounts = useAppSelector((state) => selectNetCounts(state).get(id));
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAsyncAction(async () => {
-    await dispatch(enqueueOperation({ op: `${recordType}.delete`, payload: { id } }));
-    confirmSaved(`${name} deleted`);
-    onClose();
-    onDeleted?.();
-  });
 
-  if (netCounts) {
-    const filter: NetFilter = {
-      ...(recordType === 'site' ? { siteId: id } : { locationId: id }),
-      ...(netCounts.activeCount === 0 && { isArchived: true }),
-    };
-    const message = describeRequiredMove(recordType, netCounts);
-    return <RemainingNetsBanner message={message} filter={filter} onClose={onClose} />;
-  }
-
-  return (
-    <>
+  if (!netCounts) {
+    return (
       <Button
         label={`Delete ${recordType}`}
         icon="trash-outline"
         variant="dangerSecondary"
-        onPress={() => setIsConfirming(true)}
+        onPress={() => onDelete(target)}
       />
-      {isConfirming && (
-        <ConfirmationSheet
-          title={`Delete ${name}?`}
-          message={CONFIRMATION_MESSAGES[recordType]}
-          confirmLabel="Delete"
-          isDestructive
-          isBusy={deletion.isBusy}
-          errorMessage={deletion.errorMessage}
-          onConfirm={deletion.run}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    );
+  }
+
+  const filter: NetFilter = {
+    ...(recordType === 'site' ? { siteId: id } : { locationId: id }),
+    ...(netCounts.activeCount === 0 && { isArchived: true }),
+  };
+  return (
+    <Banner
+      tone="neutral"
+      message={describeRequiredMove(recordType, netCounts)}
+      // The link closes the form, which would lose its unsaved input.
+      action={isDirty ? undefined : { label: 'Show nets', onPress: () => onShowNets(filter) }}
+    />
   );
 }

@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import { FormInput } from '../../../components/form/FormInput';
 import { FormSheet } from '../../../components/form/FormSheet';
+import { pickEditedValues } from '../../../components/form/pickEditedValues';
 import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
 import { useServices } from '../../../components/hooks/useServices';
 import { createOptionalTextField, createTextField } from '../../../domain/fieldSchemas';
@@ -44,10 +45,16 @@ export function SiteFormSheet({ site, children, onSaved, onClose }: SiteFormShee
   });
 
   async function saveSite(values: z.output<ReturnType<typeof createSiteSchema>>) {
-    const payload = { id: site?.id ?? createId(), ...values };
-    await dispatch(enqueueOperation({ op: site ? 'site.update' : 'site.create', payload }));
+    const id = site?.id ?? createId();
+    await dispatch(
+      enqueueOperation(
+        site
+          ? { op: 'site.update', payload: { id, ...pickEditedValues(form, values) } }
+          : { op: 'site.create', payload: { id, ...values } },
+      ),
+    );
     confirmSaved(site ? `${values.name} saved` : `${values.name} added`);
-    onSaved?.(payload.id);
+    onSaved?.(id);
   }
 
   return (

@@ -10,11 +10,13 @@ import {
   RowGroup,
   type ButtonAction,
 } from '../../../components/ui';
+import type { NetFilter } from '../../../domain/netFilter';
 import { describeNetCounts } from '../../../domain/siteContents';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLocations, selectSitesById } from '../../../store/selectors';
 import { DeleteControl } from '../components/DeleteControl';
+import { DeleteSheet, type DeleteTarget } from '../components/DeleteSheet';
 import { LocationList } from '../components/LocationList';
 import { SiteFormSheet } from '../components/SiteFormSheet';
 
@@ -28,6 +30,7 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
   const [isEditingSite, setIsEditingSite] = useState(false);
   const [isAddingLocation, setIsAddingLocation] = useState(false);
   const [editedLocationId, setEditedLocationId] = useState<string>();
+  const [deleteTarget, setDeleteTarget] = useState<DeleteTarget>();
   const showSites = () => navigation.popTo('Sites');
 
   if (!site || site.deleted) {
@@ -44,9 +47,22 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
     );
   }
 
+  function closeForms() {
+    setIsEditingSite(false);
+    setEditedLocationId(undefined);
+  }
+
+  function confirmDelete(target: DeleteTarget) {
+    closeForms();
+    setDeleteTarget(target);
+  }
+
+  function showNets(filter: NetFilter) {
+    closeForms();
+    navigation.navigate('FilteredNetList', { filter });
+  }
+
   const editedLocation = locations.find(({ id }) => id === editedLocationId);
-  const closeSiteForm = () => setIsEditingSite(false);
-  const closeLocationForm = () => setEditedLocationId(undefined);
   const addAction: ButtonAction = {
     label: 'Add location',
     icon: 'add',
@@ -81,12 +97,11 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
         }
       />
       {isEditingSite && (
-        <SiteFormSheet site={site} onClose={closeSiteForm}>
+        <SiteFormSheet site={site} onClose={closeForms}>
           <DeleteControl
-            recordType="site"
-            record={site}
-            onClose={closeSiteForm}
-            onDeleted={showSites}
+            target={{ ...site, recordType: 'site' }}
+            onDelete={confirmDelete}
+            onShowNets={showNets}
           />
         </SiteFormSheet>
       )}
@@ -94,13 +109,20 @@ export function SiteDetailScreen({ navigation, route }: ScreenProps<'SiteDetail'
         <LocationFormSheet initialSiteId={siteId} onClose={() => setIsAddingLocation(false)} />
       )}
       {editedLocation && (
-        <LocationFormSheet location={editedLocation} onClose={closeLocationForm}>
+        <LocationFormSheet location={editedLocation} onClose={closeForms}>
           <DeleteControl
-            recordType="location"
-            record={editedLocation}
-            onClose={closeLocationForm}
+            target={{ ...editedLocation, recordType: 'location' }}
+            onDelete={confirmDelete}
+            onShowNets={showNets}
           />
         </LocationFormSheet>
+      )}
+      {deleteTarget && (
+        <DeleteSheet
+          target={deleteTarget}
+          onDeleted={deleteTarget.recordType === 'site' ? showSites : undefined}
+          onClose={() => setDeleteTarget(undefined)}
+        />
       )}
     </DetailScreenLayout>
   );
