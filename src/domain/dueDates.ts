@@ -5,7 +5,7 @@ import type { Net } from '../generated/zod.gen';
 export type MaintenanceKind = 'test' | 'treatment';
 
 /** `never_done` is due now: the net has an interval and no last date. */
-export type DueState = 'not_required' | 'ok' | 'due_soon' | 'never_done' | 'overdue';
+type DueState = 'not_required' | 'ok' | 'due_soon' | 'never_done' | 'overdue';
 
 export type NetFlag = 'failed' | 'overdue' | 'due_soon';
 
@@ -15,7 +15,7 @@ export interface DueStatus {
   daysUntilDue?: number;
 }
 
-export const DUE_SOON_DAYS = 7;
+const DUE_SOON_DAYS = 7;
 const DAY_MS = 86_400_000;
 
 /** Days since 1970-01-01 on the phone's calendar. Compute it once for a whole list. */

@@ -37,3 +37,23 @@ it.each([
 ])('isInSupportedRange(%s) is %s', (value, expected) => {
   expect(isInSupportedRange(value)).toBe(expected);
 });
+
+it('orders every pair of timestamp forms as their instants', () => {
+  const times = [
+    '00Z',
+    '00.000Z',
+    '00.001Z',
+    '00.05Z',
+    '00.100Z',
+    '00.1009Z',
+    '00.123+01:00',
+    '01Z',
+  ];
+  const timestamps = times.map((time) => `2026-06-01T10:00:${time}`);
+  const listSigns = (compare: typeof compareTimestamps) =>
+    timestamps.flatMap((left) => timestamps.map((right) => Math.sign(compare(left, right))));
+
+  const expected = listSigns((left, right) => Date.parse(left) - Date.parse(right));
+
+  expect(listSigns(compareTimestamps)).toEqual(expected);
+});
