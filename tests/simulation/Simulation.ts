@@ -21,7 +21,8 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 const STEP_INTERVALS_MS = [0, 5, 40, 150, 600, 3000, 20_000];
 const CLOCK_ERRORS_MS = [-400 * DAY_MS, -DAY_MS, -5 * MINUTE_MS, 5 * MINUTE_MS, 400 * DAY_MS];
 const START_DURATION_MS = 20_000;
-const SETTLE_DURATION_MS = 3 * MINUTE_MS;
+/** Exceeds a delayed request, one phone's longest backoff and another's timer, in a row. */
+const SETTLE_DURATION_MS = 4 * MINUTE_MS;
 
 export interface SimulationResult {
   violations: string[];

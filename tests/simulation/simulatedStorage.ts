@@ -53,7 +53,7 @@ export function createSimulatedStorage(
     await waitForDisk();
     // Failures come in runs, so that the clean-up after one can fail too.
     if (faults.shouldInject('failedWrite')) failingWriteCount = random.getInteger(1, 2);
-    if (failingWriteCount > 0) {
+    if (failingWriteCount > 0 && faults.isEnabled) {
       failingWriteCount -= 1;
       if (random.getBoolean(30)) await writeValue();
       throw new Error('simulated write failure');
