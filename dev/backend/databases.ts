@@ -65,8 +65,12 @@ export async function createTemporaryDatabase(databaseUrl: string): Promise<stri
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const identifier = escapeIdentifier(getDatabaseName(databaseUrl));
-  await runAdminQuery(databaseUrl, `DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`);
+  const name = getDatabaseName(databaseUrl);
+  // WITH (FORCE) fails for an ordinary role while an autovacuum worker is in the database.
+  const disconnectSql =
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user';
+  await runAdminQuery(databaseUrl, disconnectSql, [name]);
+  await runAdminQuery(databaseUrl, `DROP DATABASE IF EXISTS ${escapeIdentifier(name)}`);
 }
 
 /** Throws a SetupError unless the role in `databaseUrl` can connect and create databases. */
