@@ -7,11 +7,12 @@ import { Icon, IconButton } from '../../src/components/ui';
 import { theme } from '../../src/theme/theme';
 import type { FakeServices } from '../fakes/createFakeServices';
 
-const COLUMN_WIDTH = 390;
+const APP_WIDTH = theme.size.maxSheetWidth;
+const PANEL_WIDTH = 360;
 
 /** The app with the panel beside it, or behind a handle where the window is narrow. */
 export function DevShell({ services }: { services: FakeServices }) {
-  const isWide = useWindowDimensions().width >= 2 * COLUMN_WIDTH;
+  const isWide = useWindowDimensions().width >= APP_WIDTH + PANEL_WIDTH;
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const [startCount, setStartCount] = useState(0);
 
@@ -25,12 +26,12 @@ export function DevShell({ services }: { services: FakeServices }) {
   return (
     <View style={styles.shell}>
       <View style={isWide && styles.fill} />
-      <View style={isWide ? styles.column : styles.fill}>
+      <View style={isWide ? styles.app : styles.fill}>
         <App key={startCount} services={services} />
       </View>
       {isWide && (
         <View style={styles.sidebar}>
-          <View style={[styles.column, styles.fill]}>{panel}</View>
+          <View style={styles.panel}>{panel}</View>
         </View>
       )}
       {!isWide && !isPanelOpen && (
@@ -57,8 +58,9 @@ export function DevShell({ services }: { services: FakeServices }) {
 const styles = StyleSheet.create({
   shell: { flex: 1, flexDirection: 'row', backgroundColor: theme.color.text },
   fill: { flex: 1 },
-  column: { width: COLUMN_WIDTH },
-  sidebar: { flex: 1, minWidth: COLUMN_WIDTH },
+  app: { width: APP_WIDTH },
+  sidebar: { flex: 1, minWidth: PANEL_WIDTH },
+  panel: { flex: 1, width: PANEL_WIDTH },
   overlay: { paddingTop: theme.size.control, backgroundColor: theme.color.text },
   handle: {
     position: 'absolute',

@@ -53,7 +53,14 @@ export const theme = {
   font,
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { input: 8, card: 12, sheet: 20, pill: 999 },
-  size: { control: 48, largeControl: 56, smallIcon: 16, icon: 22, largeIcon: 32 },
+  size: {
+    control: 48,
+    largeControl: 56,
+    smallIcon: 16,
+    icon: 22,
+    largeIcon: 32,
+    maxSheetWidth: 448,
+  },
   opacity: { pressed: 0.65, disabled: 0.45 },
 } as const;
 

@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   sheet: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 480,
+    maxWidth: theme.size.maxSheetWidth,
     flexShrink: 1,
     borderTopLeftRadius: theme.radius.sheet,
     borderTopRightRadius: theme.radius.sheet,
