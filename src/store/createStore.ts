@@ -4,7 +4,7 @@ import { rootReducer, type RootState } from './rootReducer';
 import type { Services } from '../services/Services';
 import type { MemberSession } from './session/MemberSession';
 
-export interface ThunkExtra {
+interface ThunkExtra {
   services: Services;
   /** Present while a member is signed in. */
   session?: MemberSession;

@@ -1,4 +1,4 @@
-import Svg, { Circle, G, Line, Path, Polyline, Text } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Polyline, Text, type TextProps } from 'react-native-svg';
 
 import { createLinearScale, getExtent, listAxisTicks } from './chartScales';
 import { describeMinimumStrength, type StrengthResult } from '../../domain/events/strengthHistory';
@@ -14,11 +14,17 @@ const MARKER_INSET = 12;
 const LABEL_CHARACTER_WIDTH = 7;
 const MAX_LARGE_MARKER_COUNT = 20;
 
-const LABEL_PROPS = {
-  fontFamily: theme.font.caption.fontFamily,
-  fontSize: theme.font.caption.fontSize,
-  fill: theme.color.textSecondary,
-};
+interface LabelProps extends Pick<TextProps, 'textAnchor' | 'fontFamily' | 'fill' | 'children'> {
+  x: number;
+  y: number;
+}
+
+function Label(props: LabelProps) {
+  const { fontFamily, fontSize } = theme.font.caption;
+  return (
+    <Text fontFamily={fontFamily} fontSize={fontSize} fill={theme.color.textSecondary} {...props} />
+  );
+}
 
 interface MarkerProps {
   x: number;
@@ -75,9 +81,9 @@ export function StrengthPlot({ results, minimumStrengthKg, width }: StrengthPlot
       {ticks.map((tick) => (
         <G key={tick}>
           <Line {...getLineProps(tick)} stroke={theme.color.track} />
-          <Text {...LABEL_PROPS} x={tickLabelWidth} y={getY(tick) + 4} textAnchor="end">
+          <Label x={tickLabelWidth} y={getY(tick) + 4} textAnchor="end">
             {`${tick} kg`}
-          </Text>
+          </Label>
         </G>
       ))}
       {hasMinimum && (
@@ -88,14 +94,13 @@ export function StrengthPlot({ results, minimumStrengthKg, width }: StrengthPlot
             strokeWidth={1.5}
             strokeDasharray="6 4"
           />
-          <Text
-            {...LABEL_PROPS}
+          <Label
             x={plotLeft + MARKER_INSET * 2}
             y={getY(minimumStrengthKg) + 15}
             fill={theme.color.danger}
           >
             {describeMinimumStrength(minimumStrengthKg)}
-          </Text>
+          </Label>
         </G>
       )}
       <Polyline
@@ -108,8 +113,7 @@ export function StrengthPlot({ results, minimumStrengthKg, width }: StrengthPlot
         <Marker key={index} {...marker} />
       ))}
       {latest && (
-        <Text
-          {...LABEL_PROPS}
+        <Label
           x={getX(Date.parse(latest.at)) + MARKER_INSET}
           y={getY(latest.strengthKg) + (latest.isFailure ? 20 : -10)}
           textAnchor="end"
@@ -117,20 +121,20 @@ export function StrengthPlot({ results, minimumStrengthKg, width }: StrengthPlot
           fill={latest.isFailure ? theme.color.danger : theme.color.text}
         >
           {`${latest.strengthKg} kg`}
-        </Text>
+        </Label>
       )}
       {firstDate === lastDate ? (
-        <Text {...LABEL_PROPS} x={(plotLeft + width) / 2} y={DATE_BASELINE} textAnchor="middle">
+        <Label x={(plotLeft + width) / 2} y={DATE_BASELINE} textAnchor="middle">
           {firstDate}
-        </Text>
+        </Label>
       ) : (
         <G>
-          <Text {...LABEL_PROPS} x={plotLeft} y={DATE_BASELINE}>
+          <Label x={plotLeft} y={DATE_BASELINE}>
             {firstDate}
-          </Text>
-          <Text {...LABEL_PROPS} x={width} y={DATE_BASELINE} textAnchor="end">
+          </Label>
+          <Label x={width} y={DATE_BASELINE} textAnchor="end">
             {lastDate}
-          </Text>
+          </Label>
         </G>
       )}
     </Svg>

@@ -1,4 +1,4 @@
-import type { NetFormOutput, NetFormValues } from './netFormSchema';
+import type { NetFormOutput } from './netFormSchema';
 import { convertCalendarDateToTimestamp } from '../../domain/calendarDates';
 import type { OperationDraft } from '../../domain/operations/drafts';
 
