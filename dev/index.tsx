@@ -7,6 +7,7 @@ import Constants from 'expo-constants';
 import { API_PORT, LOOPBACK_HOST } from './backend/addresses';
 import { createFakeServices } from './fakes/createFakeServices';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { indexedDbBackend } from './fakes/indexedDbBackend';
 import { DevShell } from './panel/DevShell';
 import { downloadFile, pickDocument } from './panel/files';
 
@@ -16,7 +17,7 @@ const apiHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
 const services = createFakeServices({
   apiBaseUrl: `http://${apiHost}:${API_PORT}`,
   createWebSocket: (url) => new WebSocket(url),
-  storageBackend: AsyncStorage,
+  storageBackend: 'indexedDB' in globalThis ? indexedDbBackend : AsyncStorage,
   DateTimePicker: FakeDateTimePicker,
 });
 services.fileGateway.pickFile = pickDocument;

@@ -1,7 +1,8 @@
 import { createApiClient } from '../../src/api/createApiClient';
 import { createAuthClient } from '../../src/api/createAuthClient';
+import type { SlicedSyncPage } from '../../src/api/readSyncPage';
 import { normalizeNetCode } from '../../src/domain/netCodes';
-import type { Role, SyncPage, Tokens } from '../../src/generated/zod.gen';
+import type { Role, Tokens } from '../../src/generated/zod.gen';
 import { FakeNetwork } from '../fakes/FakeNetwork';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/demoLogins';
 
@@ -28,12 +29,11 @@ export async function fetchDemoTagUid(
     signal: new AbortController().signal,
     onSessionEnd: () => undefined,
   });
-  let page: SyncPage | undefined;
+  let page: SlicedSyncPage | undefined;
   do {
     page = await api.getSyncPage(page?.cursor, 5000);
-    const net = page.records.nets.find(
-      (row) => normalizeNetCode(row.code) === normalizeNetCode(code),
-    );
+    const nets = [...page.readSlices()].flatMap((slice) => slice.nets ?? []);
+    const net = nets.find((row) => normalizeNetCode(row.code) === normalizeNetCode(code));
     if (net) return net.tagUid;
   } while (page.hasMore);
   return undefined;

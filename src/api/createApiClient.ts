@@ -9,7 +9,6 @@ import {
   zInvitation,
   zOperationResponse,
   zOrganisation,
-  zSyncPage,
   type InvitationRequest,
   type Operation,
   type OrganisationRequest,
@@ -45,8 +44,6 @@ export function createApiClient(network: Network, options: AuthorizationOptions)
     setPushToken: (pushToken: string | null) =>
       requireStatus(204, http.put('/me/push-token', { pushToken })),
     getSyncPage: (since: string | undefined, limit: number) =>
-      readBody(zSyncPage, http.get('/sync', { params: { since, limit } })),
-    getSlicedSyncPage: (since: string | undefined, limit: number) =>
       readSyncPage(http.get('/sync', { params: { since, limit } })),
     sendOperation: (operation: Operation) =>
       readBody(operationResponseSchema, http.post('/outbox', operation)),

@@ -46,7 +46,7 @@ describe('a token refresh', () => {
     farm.server.expireAccessTokens();
 
     await Promise.all([
-      api.getSlicedSyncPage(undefined, 1),
+      api.getSyncPage(undefined, 1),
       api.sendOperation(createOperation(drafts.rename)),
     ]);
 

@@ -75,10 +75,10 @@ export class ChangePuller {
   private async getPageOrReset(cursor: string | undefined, limit: number): Promise<SlicedSyncPage> {
     const { api } = this.context;
     try {
-      return await api.getSlicedSyncPage(cursor, limit);
+      return await api.getSyncPage(cursor, limit);
     } catch (error) {
       if (!(error instanceof ApiError) || error.body.errorCode !== 'invalid_cursor') throw error;
-      return { ...(await api.getSlicedSyncPage(undefined, limit)), isCacheReset: true };
+      return { ...(await api.getSyncPage(undefined, limit)), isCacheReset: true };
     }
   }
 

@@ -1,9 +1,7 @@
 import type { BrowserContextOptions, Page } from '@playwright/test';
 
-import { launchChromium } from './chromium';
+import { APP_URL, PHONE_VIEWPORT, startAppBrowser } from './appBrowser';
 import { pressPanelButton } from './devPanel';
-import { serveWebBuild } from './webBuild';
-import { API_PORT, EXPO_PORT, LOOPBACK_HOST } from '../../../dev/backend/addresses';
 import { seedDemoFarm } from '../../../dev/seed/seedDemoFarm';
 import { ROLE_LABELS } from '../../../src/domain/labels';
 import type { Role } from '../../../src/generated/zod.gen';
@@ -21,28 +19,18 @@ export async function startDemoBrowser(
   webBuildDirectory: string,
 ): Promise<DemoBrowser> {
   await seedDemoFarm(server);
-  const webServer = await serveWebBuild(webBuildDirectory);
-  // The dev entry uses fixed ports. Mapping them lets the tests run beside `npm run dev`.
-  const hostRules = [
-    `MAP ${LOOPBACK_HOST}:${EXPO_PORT} ${LOOPBACK_HOST}:${webServer.port}`,
-    `MAP ${LOOPBACK_HOST}:${API_PORT} ${new URL(server.baseUrl).host}`,
-    'MAP * ~NOTFOUND',
-  ];
-  const browser = await launchChromium([`--host-resolver-rules=${hostRules.join(',')}`]);
+  const { browser, close } = await startAppBrowser(server.baseUrl, webBuildDirectory);
 
   return {
     openPhone: async (role, options) => {
-      const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...options });
-      await page.goto(`http://${LOOPBACK_HOST}:${EXPO_PORT}`);
+      const page = await browser.newPage({ viewport: PHONE_VIEWPORT, ...options });
+      await page.goto(APP_URL);
       if (role) {
         await pressPanelButton(page, ROLE_LABELS[role]);
         await page.getByRole('tab', { name: 'Home' }).waitFor();
       }
       return page;
     },
-    close: async () => {
-      await browser.close();
-      webServer.stop();
-    },
+    close,
   };
 }
