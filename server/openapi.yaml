@@ -573,7 +573,22 @@ components:
         deleted: { type: boolean }
     Net:
       type: object
-      required: [id, orgId, code, status, siteId, locationId, testIntervalDays, treatmentIntervalDays, minimumStrengthKg, archived, version, createdAt, updatedAt]
+      required:
+        [
+          id,
+          orgId,
+          code,
+          status,
+          siteId,
+          locationId,
+          testIntervalDays,
+          treatmentIntervalDays,
+          minimumStrengthKg,
+          archived,
+          version,
+          createdAt,
+          updatedAt,
+        ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         orgId: { $ref: '#/components/schemas/Id' }
@@ -696,7 +711,8 @@ components:
         text: { type: string }
     Records:
       type: object
-      required: [organisations, members, invitations, sites, locations, nets, events, tasks, shifts, alerts]
+      required:
+        [organisations, members, invitations, sites, locations, nets, events, tasks, shifts, alerts]
       properties:
         organisations: { type: array, items: { $ref: '#/components/schemas/Organisation' } }
         members: { type: array, items: { $ref: '#/components/schemas/Member' } }
