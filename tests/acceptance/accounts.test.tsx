@@ -7,9 +7,9 @@ import {
   submitInvitationCode,
   submitRegistration,
   submitSignIn,
-  updateMember,
 } from '../support/accountActions';
 import { setUpFarmFactory } from '../support/farmFixture';
+import { updateMember } from '../support/farmMembers';
 import { createPhone, renderApp, renderAppAs } from '../support/renderApp';
 import { startGoServer, type TestServer } from '../support/servers';
 import { createAccountFields, createTestFarm } from '../support/testFarm';

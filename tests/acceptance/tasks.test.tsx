@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { getNetEvents } from '../../src/domain/records/queries';
-import { updateMember } from '../support/accountActions';
 import { setUpFarmFactory } from '../support/farmFixture';
+import { updateMember } from '../support/farmMembers';
 import { createFarmTask, expectServerTask, pullTasks } from '../support/farmTasks';
 import { renderAppAs } from '../support/renderApp';
 import { startGoServer } from '../support/servers';

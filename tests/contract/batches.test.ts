@@ -1,12 +1,8 @@
-import {
-  createEventOperation,
-  describeOnBothServers,
-  expectInvalidField,
-  updateMember,
-} from './contractSuite';
+import { createEventOperation, describeOnBothServers, expectInvalidField } from './contractSuite';
 import { createOperation } from '../../dev/seed/ApiCaller';
 import { getNetEvents } from '../../src/domain/records/queries';
 import type { MemberUpdatePayload, Net } from '../../src/generated/zod.gen';
+import { updateMember } from '../support/farmMembers';
 import { createTestFarm, type TestFarm } from '../support/testFarm';
 
 describeOnBothServers('POST /outbox/batch', (getServer) => {

@@ -9,7 +9,6 @@ import {
 import {
   zErrorResponse,
   type ErrorCode,
-  type MemberUpdatePayload,
   type Net,
   type Operation,
   type Role,
@@ -49,11 +48,6 @@ export function postOperation(farm: TestFarm, role: Role, operation: unknown) {
 export function createEventOperation(net: Net, input: EventInput): Operation {
   const payload = { id: randomUUID(), netId: net.id, at: new Date().toISOString(), ...input };
   return createOperation({ op: 'event.create', payload }, net.version);
-}
-
-export function updateMember(farm: TestFarm, role: Role, fields: Omit<MemberUpdatePayload, 'id'>) {
-  const payload = { id: farm.members[role].id, ...fields };
-  return farm.sendOperations('manager', [{ op: 'member.update', payload }]);
 }
 
 export function expectError(actual: HttpResponse, status: number, errorCode: ErrorCode): void {

@@ -1,11 +1,7 @@
-import {
-  describeOnBothServers,
-  expectError,
-  postWithoutToken,
-  updateMember,
-} from './contractSuite';
+import { describeOnBothServers, expectError, postWithoutToken } from './contractSuite';
 import { addMember, registerAccount, type AccountFields } from '../../dev/seed/accountFlows';
 import { zInvitation, type Role } from '../../src/generated/zod.gen';
+import { updateMember } from '../support/farmMembers';
 import { createAccountFields, createTestFarm, type TestFarm } from '../support/testFarm';
 
 describeOnBothServers('invitations', (getServer) => {

@@ -2,7 +2,8 @@ import { once } from 'node:events';
 
 import { WebSocket } from 'ws';
 
-import { describeOnBothServers, updateMember } from './contractSuite';
+import { describeOnBothServers } from './contractSuite';
+import { updateMember } from '../support/farmMembers';
 import { createTestFarm, type TestFarm } from '../support/testFarm';
 
 async function waitForMessage(socket: WebSocket): Promise<unknown> {

@@ -3,10 +3,10 @@ import {
   describeOnBothServers,
   expectError,
   postOperation,
-  updateMember,
 } from './contractSuite';
 import { getNetEvents } from '../../src/domain/records/queries';
 import type { Net } from '../../src/generated/zod.gen';
+import { updateMember } from '../support/farmMembers';
 import { createTestFarm, type TestFarm } from '../support/testFarm';
 
 describeOnBothServers('POST /outbox', (getServer) => {

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  describeOnBothServers,
-  expectError,
-  expectInvalidField,
-  updateMember,
-} from './contractSuite';
+import { describeOnBothServers, expectError, expectInvalidField } from './contractSuite';
 import { countRows } from '../../src/domain/records/recordChanges';
 import type { Role } from '../../src/generated/zod.gen';
+import { updateMember } from '../support/farmMembers';
 import { createTestFarm, type TestFarm } from '../support/testFarm';
 
 describeOnBothServers('GET /sync', (getServer) => {

@@ -1,11 +1,7 @@
-import {
-  describeOnBothServers,
-  expectError,
-  postWithoutToken,
-  updateMember,
-} from './contractSuite';
+import { describeOnBothServers, expectError, postWithoutToken } from './contractSuite';
 import { ApiCaller } from '../../dev/seed/ApiCaller';
 import { zRefreshResponse, type LoginRequest } from '../../src/generated/zod.gen';
+import { updateMember } from '../support/farmMembers';
 import { createTestFarm, type TestFarm } from '../support/testFarm';
 
 describeOnBothServers('signing in', (getServer) => {

@@ -1,18 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { updateMember, type MemberChanges } from './farmMembers';
 import type { TestServer } from './servers';
 import type { TestFarm } from './testFarm';
 import { chooseOption, pressButton, typeText } from './userActions';
 import type { AccountFields } from '../../dev/seed/accountFlows';
-import type { MemberUpdatePayload, Role } from '../../src/generated/zod.gen';
+import type { Role } from '../../src/generated/zod.gen';
 
-type MemberChanges = Omit<MemberUpdatePayload, 'id'>;
-
-/** Changes the farm's member with `role` through the API, as a manager on another phone does. */
-export function updateMember(farm: TestFarm, role: Role, changes: MemberChanges): Promise<void> {
-  const payload = { id: farm.members[role].id, ...changes };
-  return farm.sendOperations('manager', [{ op: 'member.update', payload }]);
-}
+export { updateMember };
 
 /** Promotes another member first, because the last manager cannot be demoted. */
 export async function demoteManager(farm: TestFarm): Promise<void> {

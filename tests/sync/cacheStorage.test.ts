@@ -100,3 +100,50 @@ it("opens 30,000 events and one pending operation offline, under Android's limit
   expect(getNetEvents(app.records, netId)).toHaveLength(30_001);
   expect(app.pendingCount).toBe(1);
 });
+
+it('pulls everything again when the server refuses the stored cursor', async () => {
+  const { app, farm, netId } = await createFixture('diver');
+  const { storage, network } = app.services;
+  network.setOffline(true);
+  const manifestKey = `cache/${farm.members.diver.id}/manifest`;
+  const manifest = JSON.parse((await storage.getItem(manifestKey)) ?? '') as object;
+  await storage.setItem(manifestKey, JSON.stringify({ ...manifest, cursor: 'not a cursor' }));
+  await farm.createEvent('workshop', { netId, type: 'wash' });
+  await app.restart();
+
+  await app.reconnect();
+
+  expect(app.records).toEqual(await farm.pullRecords('diver'));
+});
+
+it('leaves no chunks of a page that fails repeatedly', async () => {
+  const { app, farm, netId } = await createFixture('diver');
+  const page = await farm.getCaller('diver').pullPage();
+  const events = [createTestEvent({ netId, at: 'not a timestamp' })];
+  const body = { ...page, records: { ...page.records, events } };
+  const expected = await app.services.storage.getAllKeys();
+  app.stubResponses('/sync', { status: 200, body });
+
+  await app.runCycles(3);
+
+  expect(await app.services.storage.getAllKeys()).toEqual(expected);
+});
+
+it('keeps the earlier pages of a pull that is interrupted and resumed', async () => {
+  const { app, farm, netId } = await createFixture('diver');
+  const { network } = app.services;
+  await farm.createEvent('diver', { netId, type: 'scan' });
+  await farm.createEvent('diver', { netId, type: 'scan' });
+  app.interceptRequests('/sync', (config, sendRequest) => {
+    app.stopIntercepting();
+    network.setOffline(true);
+    return sendRequest({ ...config, params: { ...(config.params as object), limit: 1 } });
+  });
+  await app.runCycles();
+
+  await app.reconnect();
+  network.setOffline(true);
+  await app.restart();
+
+  expect(getNetEvents(app.records, netId)).toHaveLength(2);
+});

@@ -14,7 +14,7 @@ it('gives a rejected operation a new id, and keeps its payload', async () => {
   await app.reconnect();
   await changeRole('workshop');
 
-  await app.retryAll();
+  await app.retryNotSentEntries();
 
   expect(app.sentBatches.flat().at(-1)?.id).not.toBe(operation?.id);
   expect(await pullEvents()).toMatchObject([{ id: operation?.payload.id }]);
@@ -32,7 +32,7 @@ it('keeps the id after ten 500s, so an edit that had committed is not applied tw
   expect(app.notSentEntries).toHaveLength(1);
 
   app.stopIntercepting();
-  await app.retryAll();
+  await app.retryNotSentEntries();
 
   expect(await pullNet()).toMatchObject({ version: 2 });
   expect(app.state.outbox.ids).toEqual([]);
@@ -46,7 +46,7 @@ it('applies a failed test that gets 409 before the phone has pulled the restored
   await changeRole('workshop');
   await editNetElsewhere();
 
-  await app.retryAll();
+  await app.retryNotSentEntries();
 
   expect(await pullNet()).toMatchObject({ status: 'in_repair', testPassed: false });
 });
@@ -59,7 +59,7 @@ describe('an entry that is retried offline, after a fix for its cause', () => {
     const otherNet = await farm.createNet({ code: 'N-002' });
     await app.reconnect();
     await app.enqueueOffline({ op: 'net.update', payload: { id: otherNet.id, code: 'N-003' } });
-    await app.retryAll();
+    await app.retryNotSentEntries();
     return { app, netId: payload.id };
   }
 

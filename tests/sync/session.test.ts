@@ -1,23 +1,19 @@
+import { updateMember } from '../support/farmMembers';
 import { CAPTIVE_PORTAL_RESPONSE, createErrorResponse } from './support/httpMessages';
 import { setUpSyncFixture } from './support/syncFixture';
-import type { TestApp } from './support/TestApp';
 import { createOperation } from '../../dev/seed/ApiCaller';
 import type { ApiResponse } from '../../dev/server/state';
 import { createApiClient } from '../../src/api/createApiClient';
-import { signOut } from '../../src/store/session/sessionThunks';
 import { startMemoryServer } from '../support/servers';
 
 const createFixture = setUpSyncFixture(startMemoryServer);
-
-const waitForSignOut = (app: TestApp) =>
-  app.waitUntil(() => app.state.session.status === 'signed_out');
 
 it('sends 3 pending operations in order after both tokens expired and the member signed in', async () => {
   const { app, farm, drafts, pullEvents } = await createFixture('manager');
   await app.enqueueOffline(drafts.deploy, drafts.recover, drafts.wash);
   app.stubResponses('/', createErrorResponse(401, 'unauthorized'));
   await app.reconnect();
-  await waitForSignOut(app);
+  await app.waitForSignOut();
 
   app.stopIntercepting();
   await app.signIn(farm.members.manager);
@@ -87,68 +83,21 @@ describe('a token refresh', () => {
     app.stubResponses('/outbox', createErrorResponse(401, 'unauthorized'));
 
     await app.reconnect();
-    await waitForSignOut(app);
+    await app.waitForSignOut();
 
     expect(app.state.session.endReason).toBe('expired');
-  });
-});
-
-describe('after a diver deploys a net offline and signs out', () => {
-  async function signOutWithPendingWork() {
-    const fixture = await createFixture('diver');
-    const { app, drafts } = fixture;
-    await app.enqueueOffline(drafts.deploy);
-    await app.store.dispatch(signOut());
-    app.services.network.setOffline(false);
-    return fixture;
-  }
-
-  it('storage holds the outbox, but no cache and no token', async () => {
-    const { app } = await signOutWithPendingWork();
-
-    const keys = await app.services.storage.getAllKeys();
-
-    expect(keys.map((key) => key.split('/')[0])).toEqual(['installId', 'outbox']);
-  });
-
-  it('a manager who signs in does not send it', async () => {
-    const { app, farm } = await signOutWithPendingWork();
-
-    await app.signIn(farm.members.manager);
-
-    expect(app.sentBatches).toEqual([]);
-  });
-
-  it("it is sent as the diver after the manager's session", async () => {
-    const { app, farm, pullEvents } = await signOutWithPendingWork();
-    await app.signIn(farm.members.manager);
-    await app.store.dispatch(signOut());
-
-    await app.signIn(farm.members.diver);
-
-    expect(await pullEvents()).toMatchObject([{ byMemberId: farm.members.diver.id }]);
-  });
-
-  it('it keeps its effect through a 409 that arrives before the first pull', async () => {
-    const { app, farm, editNetElsewhere, pullNet } = await signOutWithPendingWork();
-    await editNetElsewhere();
-
-    await app.signIn(farm.members.diver);
-
-    expect(await pullNet()).toMatchObject({ status: 'deployed' });
   });
 });
 
 describe('a deactivation', () => {
   it.each([1, 3])('keeps %i pending operations for a reactivation', async (operationCount) => {
     const { app, farm, drafts, pullEvents } = await createFixture('diver');
-    const { id } = farm.members.diver;
     await app.enqueueOffline(...Array.from({ length: operationCount }, () => drafts.scan));
-    await farm.sendOperations('manager', [{ op: 'member.update', payload: { id, active: false } }]);
+    await updateMember(farm, 'diver', { active: false });
     await app.reconnect();
-    await waitForSignOut(app);
+    await app.waitForSignOut();
 
-    await farm.sendOperations('manager', [{ op: 'member.update', payload: { id, active: true } }]);
+    await updateMember(farm, 'diver', { active: true });
     await app.signIn(farm.members.diver);
 
     expect(await pullEvents()).toHaveLength(operationCount);

@@ -1,5 +1,3 @@
-import { setImmediate as flushMicrotasks } from 'node:timers/promises';
-
 import { setUpSyncFixture } from './support/syncFixture';
 import type { TestApp } from './support/TestApp';
 import { enqueueOperation } from '../../src/store/outbox/outboxThunks';
@@ -14,13 +12,6 @@ function runTimers(app: TestApp): void {
   for (const { callback } of [...app.timers]) callback();
 }
 
-/** Resolves once the loop has finished a cycle, and set its timer for the next. */
-async function waitForCycle(app: TestApp): Promise<void> {
-  await app.waitUntil(() => app.state.sync.isSyncing);
-  await app.waitUntil(() => !app.state.sync.isSyncing);
-  await flushMicrotasks();
-}
-
 describe('a cycle', () => {
   it.each<[string, (app: TestApp) => void]>([
     ['a reconnect', ({ services }) => services.network.setOffline(false)],
@@ -31,7 +22,7 @@ describe('a cycle', () => {
     await editNetElsewhere();
 
     triggerCycle(app);
-    await waitForCycle(app);
+    await app.waitForCycle();
 
     expect(app.records.nets.get(netId)?.version).toBe(2);
   });
@@ -39,7 +30,7 @@ describe('a cycle', () => {
   it('runs after an action', async () => {
     const { app, drafts, pullNet } = await createFixture('diver');
 
-    await Promise.all([app.store.dispatch(enqueueOperation(drafts.deploy)), waitForCycle(app)]);
+    await Promise.all([app.store.dispatch(enqueueOperation(drafts.deploy)), app.waitForCycle()]);
 
     expect(await pullNet()).toMatchObject({ status: 'deployed' });
   });
@@ -81,7 +72,7 @@ describe('the WebSocket', () => {
     const openSocketSpy = jest.spyOn(network, 'openSocket').mockReturnValue(socket);
     jest.spyOn(clock, 'getJitter').mockReturnValue(0.5);
     appLifecycle.setForeground(true);
-    await waitForCycle(fixture.app);
+    await fixture.app.waitForCycle();
     return {
       ...fixture,
       socket,
@@ -90,13 +81,18 @@ describe('the WebSocket', () => {
     };
   }
 
-  it('sends the token as its first message, and not in its URL', async () => {
-    const { farm, socket, openSocketSpy, getHandlers } = await openSocket();
+  it('sends the token as its first message', async () => {
+    const { farm, socket, getHandlers } = await openSocket();
     const { accessToken } = farm.members.diver.tokens;
 
     getHandlers()?.onOpen();
 
     expect(socket.send).toHaveBeenCalledWith(JSON.stringify({ accessToken }));
+  });
+
+  it('has no token in its URL', async () => {
+    const { openSocketSpy } = await openSocket();
+
     expect(openSocketSpy.mock.lastCall?.[0]).toMatch(/^ws:[^?]+\/sync\/notifications$/);
   });
 
@@ -105,7 +101,7 @@ describe('the WebSocket', () => {
     await editNetElsewhere();
 
     getHandlers()?.onMessage('{"type":"changed"}');
-    await waitForCycle(app);
+    await app.waitForCycle();
 
     expect(app.records.nets.get(netId)?.version).toBe(2);
   });
@@ -116,7 +112,7 @@ describe('the WebSocket', () => {
 
     getHandlers()?.onClose(4401);
     runTimers(app);
-    await waitForCycle(app);
+    await app.waitForCycle();
     getHandlers()?.onOpen();
 
     expect(openSocketSpy).toHaveBeenCalledTimes(2);

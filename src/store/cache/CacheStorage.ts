@@ -101,9 +101,14 @@ export class CacheStorage {
       .catch(throwStorageError);
   }
 
-  removeUnreferencedChunks(): Promise<void> {
-    const { recordChunks, eventChunks } = this.manifest;
-    return this.chunks.removeUnreferencedChunks([recordChunks, eventChunks]);
+  /** Keeps the chunks of the committed manifest and of `stagedManifest`. */
+  removeUnreferencedChunks(stagedManifest = EMPTY_MANIFEST): Promise<void> {
+    return this.chunks.removeUnreferencedChunks(
+      [this.manifest, stagedManifest].flatMap(({ recordChunks, eventChunks }) => [
+        recordChunks,
+        eventChunks,
+      ]),
+    );
   }
 
   /** Tries twice, because a crew with no signal cannot pull what one failed read would discard. */

@@ -1,5 +1,6 @@
 import type { Credentials } from './credentials';
 import type { ApiClient } from '../../api/createApiClient';
+import type { PositionResult } from '../../services/GeolocationProvider';
 import type { CacheStorage } from '../cache/CacheStorage';
 import type { OutboxStorage } from '../outbox/OutboxStorage';
 import type { SerialQueue } from '../SerialQueue';
@@ -17,6 +18,8 @@ export interface MemberSession {
   /** Orders the updates of the phone's notifications, so that none is shown twice. */
   alertQueue: SerialQueue;
   syncLoop: SyncLoop;
+  /** A clock-in or clock-out that is not in the outbox yet, because it waits for its position. */
+  runningClockAction?: Promise<PositionResult>;
 }
 
 export function requireSession({ session }: { session?: MemberSession }): MemberSession {

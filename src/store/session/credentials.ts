@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import type { Tokens } from '../../generated/zod.gen';
 import { readInstallId, saveInstallId } from '../../services/installId';
 import type { Services } from '../../services/Services';
 import { parseStoredValue } from '../parseStoredValue';
@@ -15,6 +16,10 @@ const credentialsSchema = z.object({
 });
 
 export type Credentials = z.infer<typeof credentialsSchema>;
+
+export function toCredentials({ orgId, ...tokens }: Tokens): Credentials {
+  return { ...tokens, hasOrganisation: orgId !== undefined };
+}
 
 /** Rejects when a read fails, which is not the same as being signed out. */
 export async function readCredentials(services: Services): Promise<Credentials | undefined> {

@@ -2,6 +2,7 @@ import {
   readCredentials,
   removeCredentials,
   saveCredentials,
+  toCredentials,
   type Credentials,
 } from './credentials';
 import { requireSession } from './MemberSession';
@@ -96,23 +97,28 @@ export function restoreSession(): AppThunk {
   };
 }
 
-export function startSession({ orgId, ...tokens }: Tokens): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    const credentials = { ...tokens, hasOrganisation: orgId !== undefined };
-    await saveCredentials(services, credentials);
-    await dispatch(openSession(credentials));
-  };
+export function startSession(tokens: Tokens): AppThunk {
+  return (dispatch, _getState, extra) =>
+    extra.signInQueue.run(async () => {
+      // A slow sign-in can finish after one from another screen. Both sessions would share the
+      // store, and the first would send the second member's outbox with its own tokens.
+      if (extra.session) return;
+      const credentials = toCredentials(tokens);
+      await saveCredentials(extra.services, credentials);
+      await dispatch(openSession(credentials));
+    });
 }
 
 export function signOut(): AppThunk {
   return async (dispatch, _getState, extra) => {
-    const { refreshToken } = requireSession(extra).credentials;
+    const { credentials, runningClockAction } = requireSession(extra);
+    await runningClockAction?.catch(() => undefined);
     // If the tokens cannot be removed, the next start would sign in again, so the user is told.
     await removeCredentials(extra.services);
     await dispatch(endSession());
     // Signing out works offline; the server's copy of the token then expires unused.
     createAuthClient(extra.services.network)
-      .signOut(refreshToken)
+      .signOut(credentials.refreshToken)
       .catch(() => undefined);
   };
 }

@@ -1,7 +1,7 @@
 import type { PositionResult } from '../../services/GeolocationProvider';
 import type { AppThunk } from '../createStore';
 import { enqueueOperation } from '../outbox/outboxThunks';
-import { requireSession, type MemberSession } from '../session/MemberSession';
+import { requireSession } from '../session/MemberSession';
 
 const POSITION_TIMEOUT_MS = 8000;
 
@@ -12,11 +12,12 @@ export interface ClockAction {
   at: Date;
 }
 
-const runningActions = new WeakMap<MemberSession, Promise<PositionResult>>();
-
 function enqueueWithPosition({ op, shiftId, at }: ClockAction): AppThunk<Promise<PositionResult>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, extra) => {
+    const { services, session } = extra;
     const position = await services.geolocation.getPosition(POSITION_TIMEOUT_MS);
+    if (extra.session !== session) throw new Error(`session ended before op=${op} was stored`);
+
     const payload = {
       id: shiftId,
       at: at.toISOString(),
@@ -35,10 +36,9 @@ function enqueueWithPosition({ op, shiftId, at }: ClockAction): AppThunk<Promise
 export function recordClockAction(action: ClockAction): AppThunk<Promise<PositionResult>> {
   return (dispatch, _getState, extra) => {
     const session = requireSession(extra);
-    const runningAction =
-      runningActions.get(session) ??
-      dispatch(enqueueWithPosition(action)).finally(() => runningActions.delete(session));
-    runningActions.set(session, runningAction);
-    return runningAction;
+    session.runningClockAction ??= dispatch(enqueueWithPosition(action)).finally(() => {
+      session.runningClockAction = undefined;
+    });
+    return session.runningClockAction;
   };
 }

@@ -40,6 +40,15 @@ export class ChangePuller {
 
   /** Pulls to the last page, then updates the cache and removes the accepted entries. */
   async pullChanges(): Promise<void> {
+    try {
+      await this.pullPages();
+    } finally {
+      // After a failure too, or the chunks of each attempt would add up until storage is full.
+      await this.context.cacheStorage.removeUnreferencedChunks(this.stagedPull?.manifest);
+    }
+  }
+
+  private async pullPages(): Promise<void> {
     const { cacheStorage, dispatch, getState } = this.context;
     this.stagedPull ??= createStagedPull(cacheStorage.manifest, getState().cache.records);
     let pageRequest = this.requestPage(this.stagedPull.manifest.cursor);
@@ -113,6 +122,5 @@ export class ChangePuller {
 
     await outboxStorage.removeEntries(acceptedEntries);
     await cacheStorage.saveSyncTime(syncTime);
-    await cacheStorage.removeUnreferencedChunks();
   }
 }

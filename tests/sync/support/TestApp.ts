@@ -1,3 +1,5 @@
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
+
 import type { AxiosAdapter } from 'axios';
 
 import {
@@ -20,6 +22,7 @@ import { closeSession, restoreSession } from '../../../src/store/session/session
 import { requestSync, startSync } from '../../../src/store/sync/syncThunks';
 import type { TestFarm } from '../../support/testFarm';
 import { createTestServices } from '../../support/testServices';
+import { waitForState } from '../../support/waitForState';
 
 type RequestConfig = Parameters<AxiosAdapter>[0];
 type Interceptor = (config: RequestConfig, sendRequest: AxiosAdapter) => ReturnType<AxiosAdapter>;
@@ -101,20 +104,20 @@ export class TestApp {
     for (let index = 0; index < cycleCount; index += 1) await this.store.dispatch(requestSync());
   }
 
-  async retryAll(): Promise<void> {
+  async retryNotSentEntries(): Promise<void> {
     await this.store.dispatch(retryEntries(this.notSentEntries));
     await this.runCycles();
   }
 
-  /** Checks `condition` after each change of the store. */
-  waitUntil(condition: () => boolean): Promise<void> {
-    return new Promise((resolve) => {
-      const checkCondition = () => {
-        if (condition()) resolve();
-      };
-      this.store.subscribe(checkCondition);
-      checkCondition();
-    });
+  /** Resolves once the loop has finished a cycle, and set its timer for the next. */
+  async waitForCycle(): Promise<void> {
+    await waitForState(this.store, ({ sync }) => sync.isSyncing);
+    await waitForState(this.store, ({ sync }) => !sync.isSyncing);
+    await flushMicrotasks();
+  }
+
+  waitForSignOut(): Promise<void> {
+    return waitForState(this.store, ({ session }) => session.status === 'signed_out');
   }
 
   interceptRequests(pathPrefix: string, interceptor: Interceptor): void {

@@ -7,6 +7,7 @@ import {
 import { getNetEvents } from '../../../src/domain/records/queries';
 import type { NetCreatePayload, Role } from '../../../src/generated/zod.gen';
 import { setUpFarmFactory } from '../../support/farmFixture';
+import { updateMember } from '../../support/farmMembers';
 import type { TestServer } from '../../support/servers';
 
 function createDrafts(netId: string) {
@@ -39,10 +40,7 @@ export function setUpSyncFixture<Server extends TestServer>(startServer: () => P
       /** Another phone's change, which raises the net's version and makes no other work invalid. */
       editNetElsewhere: () =>
         farm.sendOperations('manager', [{ op: 'net.update', payload: { id: netId, meshMm: 22 } }]),
-      changeRole: (newRole: Role) =>
-        farm.sendOperations('manager', [
-          { op: 'member.update', payload: { id: farm.members[role].id, role: newRole } },
-        ]),
+      changeRole: (newRole: Role) => updateMember(farm, role, { role: newRole }),
     };
   };
 }
