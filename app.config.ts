@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { withAndroidLightTheme } from './plugins/withAndroidLightTheme';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
+import { withIosSceneLifecycle } from './plugins/withIosSceneLifecycle';
 import { theme } from './src/theme/theme';
 
 const APPLICATION_ID = 'app.netloft';
@@ -111,6 +112,8 @@ export default function createConfig(): ExpoConfig {
       infoPlist: {
         NSLocalNetworkUsageDescription:
           'Netloft connects to your farm’s server when that server is on this network.',
+        // The splash screen is dark green, and appears before the StatusBar component mounts.
+        UIStatusBarStyle: 'UIStatusBarStyleLightContent',
       },
     },
     android: {
@@ -128,5 +131,6 @@ export default function createConfig(): ExpoConfig {
     plugins: LIBRARY_PLUGINS,
     extra: { apiBaseUrl: readApiBaseUrl() },
   };
-  return withAndroidLightTheme(withAsyncStorageSize(config, { sizeMb: 256 }));
+  const androidConfig = withAndroidLightTheme(withAsyncStorageSize(config, { sizeMb: 256 }));
+  return withIosSceneLifecycle(androidConfig);
 }

@@ -18,9 +18,12 @@ const EXPECTED_USAGE_KEYS = [
   'NSMotionUsageDescription',
 ];
 
+function readIosFile(projectDirectory: string, fileName: string): string {
+  return readFileSync(path.join(projectDirectory, 'ios/Netloft', fileName), 'utf8');
+}
+
 function readPropertyList(projectDirectory: string, fileName: string): Record<string, unknown> {
-  const xml = readFileSync(path.join(projectDirectory, 'ios/Netloft', fileName), 'utf8');
-  return z.looseObject({}).parse(plist.parse(xml));
+  return z.looseObject({}).parse(plist.parse(readIosFile(projectDirectory, fileName)));
 }
 
 export function checkIosPermissions(projectDirectory: string): void {
@@ -37,11 +40,23 @@ export function checkIosPermissions(projectDirectory: string): void {
   assert.ok(!('UIBackgroundModes' in info), 'Info.plist has UIBackgroundModes');
 }
 
+function checkSceneLifecycle(projectDirectory: string): void {
+  assert.match(
+    readIosFile(projectDirectory, 'Info.plist'),
+    /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  );
+  const appDelegate = readIosFile(projectDirectory, 'AppDelegate.swift');
+  assert.match(appDelegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(appDelegate, /startReactNative/);
+}
+
 export function checkIosSettings(projectDirectory: string): void {
   const info = readPropertyList(projectDirectory, 'Info.plist');
   assert.equal(info.UIUserInterfaceStyle, 'Light');
+  assert.equal(info.UIStatusBarStyle, 'UIStatusBarStyleLightContent');
   assert.ok(
     info.RCTAsyncStorageExcludeFromBackup !== false,
     'Info.plist sets RCTAsyncStorageExcludeFromBackup to false',
   );
+  checkSceneLifecycle(projectDirectory);
 }
