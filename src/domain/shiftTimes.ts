@@ -1,6 +1,7 @@
-import { addHours, min } from 'date-fns';
+import { addHours, differenceInMinutes, max, min } from 'date-fns';
 
-import { formatDuration } from './shifts';
+import { formatDuration, formatShiftDay, formatShiftTimes } from './shifts';
+import type { Shift } from '../generated/zod.gen';
 
 const USUAL_SHIFT_HOURS = 8;
 
@@ -23,4 +24,22 @@ export function validateStartTime(inAt: Date, now: Date): string | undefined {
 export function validateFinishTime(inAt: Date, outAt: Date, now: Date): string | undefined {
   if (outAt < inAt) return 'The finish cannot be before the start.';
   return outAt > now ? 'The finish cannot be in the future.' : undefined;
+}
+
+/**
+ * An open shift lasts until `now`. An overlap of under a minute is accepted, because a recorded
+ * time has seconds and a picked time does not show them.
+ */
+export function validateNoOverlap(
+  { inAt, outAt }: { inAt: Date; outAt: Date | null },
+  otherShifts: readonly Shift[],
+  now: Date,
+): string | undefined {
+  const overlappedShift = otherShifts.find((other) => {
+    const overlapStart = max([inAt, other.inAt]);
+    const overlapEnd = min([outAt ?? now, other.outAt ?? now]);
+    return differenceInMinutes(overlapEnd, overlapStart) >= 1;
+  });
+  if (!overlappedShift) return undefined;
+  return `These times overlap another shift: ${formatShiftDay(overlappedShift.inAt)} · ${formatShiftTimes(overlappedShift)}.`;
 }

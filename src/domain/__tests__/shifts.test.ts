@@ -4,7 +4,12 @@ import { createTestShift } from '../../../tests/support/records';
 import { listShiftFlags } from '../shiftFlags';
 import { describeWeek, groupShiftsByWeek } from '../shiftList';
 import { formatDuration, getShiftDurationMs } from '../shifts';
-import { suggestFinishTime, validateFinishTime, validateStartTime } from '../shiftTimes';
+import {
+  suggestFinishTime,
+  validateFinishTime,
+  validateNoOverlap,
+  validateStartTime,
+} from '../shiftTimes';
 
 const NOW = new Date('2026-06-10T12:00');
 const NOW_MS = NOW.getTime();
@@ -101,5 +106,35 @@ describe('entered times', () => {
 
   it('suggests no finish later than now', () => {
     expect(suggestFinishTime(pastTime, NOW)).toEqual(NOW);
+  });
+});
+
+describe('validateNoOverlap', () => {
+  const createTime = (time: string) => new Date(`2026-06-10T${time}`);
+  const inAt = createTime('08:00').toISOString();
+  const finishedShift = createTestShift({ inAt, outAt: createTime('10:00:40').toISOString() });
+
+  it.each([
+    { start: '06:00', finish: '08:00', isRefused: false },
+    { start: '06:00', finish: '08:01', isRefused: true },
+    { start: '06:00', finish: '11:00', isRefused: true },
+    { start: '06:00', finish: null, isRefused: true },
+    { start: '09:59', finish: '11:00', isRefused: true },
+    { start: '10:00', finish: '11:00', isRefused: false },
+  ])(
+    'refuses $start to $finish beside 08:00 to 10:00:40: $isRefused',
+    ({ start, finish, isRefused }) => {
+      const times = { inAt: createTime(start), outAt: finish === null ? null : createTime(finish) };
+
+      expect(validateNoOverlap(times, [finishedShift], NOW) !== undefined).toBe(isRefused);
+    },
+  );
+
+  it('refuses times after the start of an open shift', () => {
+    const times = { inAt: createTime('10:00'), outAt: createTime('11:00') };
+
+    expect(validateNoOverlap(times, [createTestShift({ inAt })], NOW)).toBe(
+      'These times overlap another shift: Wed 10 Jun · Since 08:00.',
+    );
   });
 });

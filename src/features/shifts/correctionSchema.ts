@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
 import { createTextField } from '../../domain/fieldSchemas';
-import { validateFinishTime, validateStartTime } from '../../domain/shiftTimes';
-import { zReason } from '../../generated/zod.gen';
+import { validateFinishTime, validateNoOverlap, validateStartTime } from '../../domain/shiftTimes';
+import { zReason, type Shift } from '../../generated/zod.gen';
 
-/** `outAt` is null for a shift that stays open. */
-export function createCorrectionSchema(getNow: () => Date) {
+/** `outAt` is null for a shift that stays open. `otherShifts` belong to the same member. */
+export function createCorrectionSchema(otherShifts: readonly Shift[], getNow: () => Date) {
   return z
     .object({
       inAt: z.date(),
@@ -13,12 +13,13 @@ export function createCorrectionSchema(getNow: () => Date) {
       correctionReason: createTextField(zReason, 'Say why the times are being changed.'),
     })
     .superRefine(({ inAt, outAt }, context) => {
-      const startMessage = validateStartTime(inAt, getNow());
-      const finishMessage = outAt && validateFinishTime(inAt, outAt, getNow());
-      if (startMessage) context.addIssue({ code: 'custom', path: ['inAt'], message: startMessage });
-      if (finishMessage) {
-        context.addIssue({ code: 'custom', path: ['outAt'], message: finishMessage });
+      function addError(fieldName: 'inAt' | 'outAt', message: string | undefined) {
+        if (message) context.addIssue({ code: 'custom', path: [fieldName], message });
       }
+      const now = getNow();
+      addError('inAt', validateStartTime(inAt, now));
+      if (outAt) addError('outAt', validateFinishTime(inAt, outAt, now));
+      addError(outAt ? 'outAt' : 'inAt', validateNoOverlap({ inAt, outAt }, otherShifts, now));
     });
 }
 

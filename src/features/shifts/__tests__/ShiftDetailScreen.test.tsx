@@ -16,6 +16,7 @@ import {
 import type { Role } from '../../../generated/zod.gen';
 
 const IN_AT = new Date('2026-06-01T07:00');
+const EVENING_SHIFT = { inAt: new Date('2026-06-01T17:00'), outAt: new Date('2026-06-01T20:00') };
 const REASON = 'Taken from the boat log';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
@@ -29,7 +30,7 @@ beforeEach(async () => {
 async function openShiftAs(role: Role) {
   const phone = await renderAppAs(farm, role);
   await openFromMore('Time clock');
-  await pressButton(/Mon 1 Jun/);
+  await pressButton(/Mon 1 Jun.*07:00/);
   await screen.findByRole('heading', { name: 'Shift' });
   return phone;
 }
@@ -110,6 +111,28 @@ describe('a finished shift', () => {
     await waitFor(() => expect(screen.queryByText(/^The finish cannot/)).toBeNull());
   });
 
+  it("cannot be corrected to overlap the member's other shift", async () => {
+    await createFarmShift(farm, 'diver', EVENING_SHIFT);
+    await openCorrectionForm();
+    await pickDateOrTime('Finish time', '18:00');
+
+    await saveCorrection();
+
+    expect(
+      await screen.findByText('These times overlap another shift: Mon 1 Jun · 17:00 – 20:00.'),
+    ).toBeVisible();
+  });
+
+  it("can be corrected to overlap another member's shift", async () => {
+    await createFarmShift(farm, 'workshop', EVENING_SHIFT);
+    await openCorrectionForm();
+    await pickDateOrTime('Finish time', '18:00');
+
+    await saveCorrection();
+
+    expect(await screen.findByText('1 Jun 2026, 18:00')).toBeVisible();
+  });
+
   it('is replaced by a message when the manager who is reading it is demoted', async () => {
     await openShiftAs('manager');
 
@@ -119,13 +142,14 @@ describe('a finished shift', () => {
   });
 });
 
-describe('an open shift', () => {
+describe('a shift with a missed clock-out', () => {
   beforeEach(async () => {
     await createFarmShift(farm, 'diver', { inAt: IN_AT });
     await openCorrectionForm();
   });
 
   it('stays open when only its start is corrected', async () => {
+    await openTab('Still on shift');
     await pickDateOrTime('Start time', '06:30');
 
     await saveCorrection();
@@ -135,7 +159,6 @@ describe('an open shift', () => {
   });
 
   it('is ended by a correction that sets its finish', async () => {
-    await openTab('Finished');
     await pickDateOrTime('Finish time', '14:15');
 
     await saveCorrection();

@@ -7,10 +7,12 @@ import { FormSheet } from '../../../components/form/FormSheet';
 import { useConfirmSaved } from '../../../components/hooks/useConfirmSaved';
 import { useGetNow, useNow } from '../../../components/hooks/useNow';
 import { SegmentedTabs, ThemedText, type Option } from '../../../components/ui';
+import { isClockOutMissed } from '../../../domain/shifts';
 import { describeShiftLength, suggestFinishTime } from '../../../domain/shiftTimes';
 import type { Shift } from '../../../generated/zod.gen';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { enqueueOperation } from '../../../store/outbox/outboxThunks';
+import { selectShifts } from '../../../store/shifts/shiftSelectors';
 import { createCorrectionSchema, type Correction } from '../correctionSchema';
 
 const SHIFT_STATE_OPTIONS: Option<'open' | 'finished'>[] = [
@@ -18,23 +20,35 @@ const SHIFT_STATE_OPTIONS: Option<'open' | 'finished'>[] = [
   { value: 'finished', label: 'Finished' },
 ];
 
+/** Null while the member is probably still at work. */
+function getInitialFinishTime(shift: Shift, now: Date): Date | null {
+  if (shift.outAt !== undefined) return new Date(shift.outAt);
+  return isClockOutMissed(shift, now.getTime())
+    ? suggestFinishTime(new Date(shift.inAt), now)
+    : null;
+}
+
 export function CorrectionSheet({ shift, onClose }: { shift: Shift; onClose: () => void }) {
   const dispatch = useAppDispatch();
   const confirmSaved = useConfirmSaved();
   const now = useNow();
   const getNow = useGetNow();
+  const otherShifts = useAppSelector(selectShifts).filter(
+    ({ id, memberId }) => memberId === shift.memberId && id !== shift.id,
+  );
 
   const form = useForm({
-    resolver: zodResolver(createCorrectionSchema(getNow)),
+    resolver: zodResolver(createCorrectionSchema(otherShifts, getNow)),
     defaultValues: {
       inAt: new Date(shift.inAt),
-      outAt: shift.outAt === undefined ? null : new Date(shift.outAt),
+      outAt: getInitialFinishTime(shift, now),
       correctionReason: '',
     },
+    mode: 'onChange',
   });
   const { control } = form;
   const start = useController({ control, name: 'inAt', rules: { deps: 'outAt' } });
-  const finish = useController({ control, name: 'outAt' });
+  const finish = useController({ control, name: 'outAt', rules: { deps: 'inAt' } });
 
   async function saveCorrection({ inAt, outAt, correctionReason }: Correction) {
     const payload = {

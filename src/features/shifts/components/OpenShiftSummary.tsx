@@ -11,13 +11,21 @@ import {
 import type { Shift } from '../../../generated/zod.gen';
 import { theme } from '../../../theme/theme';
 
+// Keeps "16 h 30 min" on one line at 320 dp.
+const MAX_DURATION_FONT_SCALE = 1.3;
+
 export function OpenShiftSummary({ shift, nowMs }: { shift: Shift; nowMs: number }) {
   return (
     <Card accessible style={styles.card}>
       <ThemedText font="smallBold" color="accentDark" isCentered>
         You are clocked in
       </ThemedText>
-      <ThemedText font="display" color="accentDark" isCentered>
+      <ThemedText
+        font="display"
+        color="accentDark"
+        maxFontSizeMultiplier={MAX_DURATION_FONT_SCALE}
+        isCentered
+      >
         {formatDuration(getShiftDurationMs(shift, nowMs))}
       </ThemedText>
       <ThemedText font="small" color="textSecondary" isCentered>
