@@ -1,19 +1,34 @@
 import { screen } from '@testing-library/react-native';
 
+import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { requestCode, submitRegistration } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
 import { createPhone, renderApp } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { createAccountFields, type TestFarm } from '../../../../tests/support/testFarm';
 import { pressButton, typeText } from '../../../../tests/support/userActions';
+import { ApiError } from '../../../api/errors';
 
 const createFarm = setUpFarmFactory(startMemoryServer);
 let farm: TestFarm;
+let phone: FakeServices;
 
 beforeEach(async () => {
   farm = await createFarm();
-  renderApp(createPhone(farm.server));
+  phone = createPhone(farm.server);
+  renderApp(phone);
 });
+
+/** The in-memory server never closes registration by itself. */
+function closeRegistration(): void {
+  const { transport } = phone.network;
+  const error = new ApiError(403, {
+    errorCode: 'registration_closed',
+    message: 'registration is closed',
+  });
+  phone.network.transport = (config) =>
+    config.url === '/auth/register' ? Promise.reject(error) : transport(config);
+}
 
 it('leads a new account to Organisation setup', async () => {
   await submitRegistration(farm.server, createAccountFields('manager'));
@@ -59,4 +74,15 @@ it('passes the typed email on when an invited person chooses to join instead', a
 
   await screen.findByLabelText('Invitation code');
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('dag@example.no');
+});
+
+it('leads from a closed registration to the invitation form, with the email filled in', async () => {
+  const account = createAccountFields('diver');
+  closeRegistration();
+  await submitRegistration(farm.server, account);
+
+  await pressButton('I have an invitation');
+
+  await screen.findByLabelText('Invitation code');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(account.email);
 });

@@ -22,7 +22,7 @@ export function ResetPasswordScreen({ route }: SignedOutScreenProps<'ResetPasswo
   return (
     <EmailCodeForm
       title="Reset password"
-      introduction="Enter the email you sign in with. You will get a code to choose a new password."
+      introduction="Enter the email you sign in with. You will get a code to choose a new password. If you have not joined yet, go back and choose “Join with an invitation”."
       defaultEmail={route.params?.email}
       form={form}
       saveLabel="Save and sign in"
