@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { createFarmTask } from '../../../../tests/support/farmTasks';
 import { createPhone, renderAppAs, restartApp } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { storeOutbox, type StoredOperation } from '../../../../tests/support/storeOutbox';
@@ -61,6 +62,18 @@ it('shows what was recorded, and why it was refused', async () => {
   expect(screen.getByText('Chemical: Wax')).toBeOnTheScreen();
   expect(screen.getByText('Dosage: 40 l')).toBeOnTheScreen();
   expect(screen.getByText('Your role does not allow this.')).toBeOnTheScreen();
+});
+
+it('says that a started task now belongs to someone else', async () => {
+  const taskId = await createFarmTask(farm, { netId, assigneeId: farm.members.manager.id });
+  await storeOutbox(phone, farm.members.diver.id, [
+    { op: 'task.update', payload: { id: taskId, status: 'in_progress' } },
+  ]);
+  await renderAppAs(farm, 'diver', phone);
+
+  await openNotSent();
+
+  expect(await screen.findByText('This task has been given to someone else.')).toBeOnTheScreen();
 });
 
 it('sends an entry that is retried after its cause is fixed', async () => {
