@@ -23,11 +23,13 @@ export function MemberSummary({ member }: { member: Member }) {
 }
 
 const styles = StyleSheet.create({
+  // Text that does not fit beside the avatar goes below it, at the full width.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: theme.space.md,
     paddingVertical: theme.space.lg,
   },
-  text: { flex: 1 },
+  text: { maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { expectServerMember, updateMember } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { createFarmShift } from '../../../../tests/support/farmShifts';
 import { createFarmTask } from '../../../../tests/support/farmTasks';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
@@ -69,6 +70,16 @@ it('warns of the open tasks that a new role cannot do', async () => {
   expect(await screen.findByText('1 open task will be unassigned.')).toBeOnTheScreen();
 });
 
+it('counts the tasks to reassign after a role change', async () => {
+  await assignInspectionToDiver();
+  await openMember('diver');
+
+  await changeRoleToLogistics();
+
+  expect(await screen.findByText('Tasks to reassign')).toBeOnTheScreen();
+  expect(screen.getByText('1')).toBeOnTheScreen();
+});
+
 it('says what a deactivation does before it happens', async () => {
   await assignInspectionToDiver();
   await openMember('diver');
@@ -77,6 +88,15 @@ it('says what a deactivation does before it happens', async () => {
 
   expect(await screen.findByText(/^They are signed out/)).toBeOnTheScreen();
   expect(screen.getByText('1 open task will be unassigned.')).toBeOnTheScreen();
+});
+
+it('warns that a deactivation leaves a shift open', async () => {
+  await createFarmShift(farm, 'diver', { inAt: new Date() });
+  await openMember('diver');
+
+  await pressButton('Deactivate account');
+
+  expect(await screen.findByText('Still clocked in')).toBeOnTheScreen();
 });
 
 it('deactivates a member', async () => {

@@ -1,11 +1,15 @@
 import { UnassignedTasksBanner } from './UnassignedTasksBanner';
 import { Banner, ConfirmationSheet } from '../../../components/ui';
 import type { Member } from '../../../generated/zod.gen';
-import { useSession } from '../../../store/hooks';
+import { useAppSelector, useSession } from '../../../store/hooks';
+import { selectOpenShifts } from '../../../store/shifts/shiftSelectors';
 import { useUpdateMember } from '../useUpdateMember';
 
 export function DeactivateSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const isOwnAccount = useSession().member.id === member.id;
+  const isClockedIn = useAppSelector(selectOpenShifts).some(
+    ({ memberId }) => memberId === member.id,
+  );
   const { run, ...updateState } = useUpdateMember(onClose);
 
   return (
@@ -23,6 +27,13 @@ export function DeactivateSheet({ member, onClose }: { member: Member; onClose: 
       onClose={onClose}
     >
       <UnassignedTasksBanner changedMember={{ ...member, active: false }} />
+      {isClockedIn && (
+        <Banner
+          tone="warning"
+          title="Still clocked in"
+          message="Deactivating does not end the shift. Set its finish in Time clock."
+        />
+      )}
       {member.role === 'manager' && (
         <Banner tone="warning" message="Invitations sent from this account will be revoked." />
       )}

@@ -14,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { ROLE_LABELS } from '../../../domain/labels';
 import { isLastActiveManager } from '../../../domain/operations/memberRules';
+import { isOpenTaskOf } from '../../../domain/tasks';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPendingRecordIds } from '../../../store/outbox/outboxSlice';
@@ -26,7 +27,7 @@ import { selectMemberOpenTasks } from '../peopleSelectors';
 export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
   const { memberId } = route.params;
   const membersById = useAppSelector(selectMembersById);
-  const openTaskCount = useAppSelector((state) => selectMemberOpenTasks(state, memberId).length);
+  const openTasks = useAppSelector((state) => selectMemberOpenTasks(state, memberId));
   const isPending = useAppSelector((state) => selectPendingRecordIds(state).has(memberId));
   const [openSheet, setOpenSheet] = useState<'role' | 'deactivate' | 'reactivate'>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -45,6 +46,8 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
   }
 
   const isLastManager = isLastActiveManager(membersById, member);
+  const assignedCount = openTasks.filter((task) => isOpenTaskOf(task, member)).length;
+  const unassignedCount = openTasks.length - assignedCount;
   return (
     <DetailScreenLayout title="Member">
       <RowGroup>
@@ -60,10 +63,10 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
             )}
           </BadgeRow>
         </KeyValueRow>
-        <KeyValueRow
-          label={member.active ? 'Open tasks' : 'Tasks to reassign'}
-          value={String(openTaskCount)}
-        />
+        {member.active && <KeyValueRow label="Open tasks" value={String(assignedCount)} />}
+        {unassignedCount > 0 && (
+          <KeyValueRow label="Tasks to reassign" value={String(unassignedCount)} />
+        )}
       </RowGroup>
       {isLastManager && (
         <Banner
