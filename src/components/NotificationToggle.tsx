@@ -3,16 +3,25 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import { useAsyncAction } from './hooks/useAsyncAction';
 import { ThemedText, TouchTarget } from './ui';
+import type { Role } from '../generated/zod.gen';
 import { selectAreAlertsEnabled } from '../store/alerts/alertsSlice';
 import { disableAlerts, enableAlerts } from '../store/alerts/alertThunks';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector, useSession } from '../store/hooks';
 import { theme } from '../theme/theme';
 
 const PERMISSION_MESSAGE =
   "Allow notifications for Netloft in your phone's settings, then try again.";
 
+const ALERT_DESCRIPTIONS: Record<Role, string> = {
+  manager: 'New tasks, and nets that need attention',
+  diver: 'New tasks',
+  workshop: 'New tasks, and nets that are due',
+  logistics: 'None are sent to your role',
+};
+
 export function NotificationToggle() {
   const dispatch = useAppDispatch();
+  const { member } = useSession();
   const isEnabled = useAppSelector(selectAreAlertsEnabled);
   const [isPermissionRefused, setIsPermissionRefused] = useState(false);
   const toggle = useAsyncAction(async () => {
@@ -44,7 +53,7 @@ export function NotificationToggle() {
         </View>
       </View>
       <ThemedText font="small" color={errorMessage === undefined ? 'textSecondary' : 'danger'}>
-        {errorMessage ?? 'New tasks, and nets that need attention'}
+        {errorMessage ?? ALERT_DESCRIPTIONS[member.role]}
       </ThemedText>
     </TouchTarget>
   );
