@@ -4,7 +4,7 @@ import { ListenerSet } from './ListenerSet';
 import type { Network, Socket, SocketHandlers } from '../../src/services/Network';
 import { openWebSocket } from '../../src/services/openWebSocket';
 
-const ABNORMAL_CLOSE_CODE = 1006;
+export const ABNORMAL_CLOSE_CODE = 1006;
 
 /** Real HTTP and WebSocket connections behind an airplane-mode switch. */
 export class FakeNetwork implements Network {

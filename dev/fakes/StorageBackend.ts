@@ -7,7 +7,7 @@ export interface StorageBackend {
 }
 
 export class MemoryBackend implements StorageBackend {
-  constructor(readonly items = new Map<string, string>()) {}
+  constructor(private readonly items = new Map<string, string>()) {}
 
   getItem(key: string): Promise<string | null> {
     return Promise.resolve(this.items.get(key) ?? null);

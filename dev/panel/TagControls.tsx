@@ -14,15 +14,15 @@ const SPARE_TAG_UIDS = { 'Spare tag A': '04A1A1A1A1A1A1', 'Spare tag B': '04B2B2
 
 export function TagControls({ services: { tagReader, network }, onPresented }: TagControlsProps) {
   const [code, setCode] = useState('N-001');
-  const [problem, setProblem] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   function presentTag(tagUid: string | undefined) {
     if (tagUid === undefined) {
-      setProblem('The demo farm has no tagged net with this code.');
+      setErrorMessage('The demo farm has no tagged net with this code.');
     } else if (!tagReader.isReading) {
-      setProblem('The app is not reading. Open Scan first.');
+      setErrorMessage('The app is not reading. Open Scan first.');
     } else {
-      setProblem(undefined);
+      setErrorMessage(undefined);
       tagReader.presentTag(tagUid);
       onPresented();
     }
@@ -38,7 +38,7 @@ export function TagControls({ services: { tagReader, network }, onPresented }: T
         label="Tag on net"
         value={code}
         onChangeText={setCode}
-        errorMessage={presentNetTag.errorMessage ?? problem}
+        errorMessage={presentNetTag.errorMessage ?? errorMessage}
       />
       <Button label="Present tag" isBusy={presentNetTag.isBusy} onPress={presentNetTag.run} />
       <TwoColumnGrid>

@@ -1,10 +1,11 @@
 import { createApiClient } from '../../src/api/createApiClient';
 import { createAuthClient } from '../../src/api/createAuthClient';
+import { MAX_PAGE_SIZE } from '../../src/api/limits';
 import type { SlicedSyncPage } from '../../src/api/readSyncPage';
 import { normalizeNetCode } from '../../src/domain/netCodes';
 import type { Role, Tokens } from '../../src/generated/zod.gen';
 import { FakeNetwork } from '../fakes/FakeNetwork';
-import { DEMO_LOGINS, DEMO_PASSWORD } from '../seed/demoLogins';
+import { DEMO_PASSWORD, getDemoLogin } from '../seed/demoLogins';
 
 // The panel has its own connection, so it keeps working while the app is switched offline.
 function createPanelNetwork(apiBaseUrl: string): FakeNetwork {
@@ -12,7 +13,7 @@ function createPanelNetwork(apiBaseUrl: string): FakeNetwork {
 }
 
 export function fetchDemoTokens(apiBaseUrl: string, role: Role): Promise<Tokens> {
-  const email = DEMO_LOGINS.find((login) => login.role === role)?.email ?? '';
+  const { email } = getDemoLogin(role);
   return createAuthClient(createPanelNetwork(apiBaseUrl)).signIn({
     email,
     password: DEMO_PASSWORD,
@@ -31,7 +32,7 @@ export async function fetchDemoTagUid(
   });
   let page: SlicedSyncPage | undefined;
   do {
-    page = await api.getSyncPage(page?.cursor, 5000);
+    page = await api.getSyncPage(page?.cursor, MAX_PAGE_SIZE);
     const nets = [...page.readSlices()].flatMap((slice) => slice.nets ?? []);
     const net = nets.find((row) => normalizeNetCode(row.code) === normalizeNetCode(code));
     if (net) return net.tagUid;

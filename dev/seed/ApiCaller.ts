@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import axios, { type Method } from 'axios';
 
+import { MAX_BATCH_SIZE } from '../../src/api/limits';
 import type { OperationInput } from '../../src/domain/operations/types';
 import { EMPTY_RECORDS, type FarmRecords } from '../../src/domain/records/farmRecords';
 import { RecordsBuilder } from '../../src/domain/records/RecordsBuilder';
@@ -13,8 +14,7 @@ import {
   type OperationResult,
   type SyncPage,
 } from '../../src/generated/zod.gen';
-
-const MAX_BATCH_SIZE = 500;
+import type { ApiResponse } from '../server/state';
 
 type ToEventInput<Payload> = Payload extends EventPayload
   ? Omit<Payload, 'id' | 'netId' | 'at'>
@@ -23,9 +23,11 @@ type ToEventInput<Payload> = Payload extends EventPayload
 /** An event's type and the fields of that type. */
 export type EventInput = ToEventInput<EventPayload>;
 
-export interface HttpResponse {
-  status: number;
-  body: unknown;
+export function getSuccessBody(route: string, response: ApiResponse): unknown {
+  if (response.status >= 300) {
+    throw new Error(`${route} failed: response=${JSON.stringify(response)}`);
+  }
+  return response.body;
 }
 
 /** Gives `input` a new id and the current time. Without `version`, no version is checked. */
@@ -41,7 +43,7 @@ export class ApiCaller {
   ) {}
 
   /** Resolves with any status. */
-  async sendRequest(method: Method, path: string, body?: unknown): Promise<HttpResponse> {
+  async sendRequest(method: Method, path: string, body?: unknown): Promise<ApiResponse> {
     const { status, data } = await axios.request<unknown>({
       method,
       url: this.baseUrl + path,
@@ -56,11 +58,7 @@ export class ApiCaller {
 
   /** Resolves with the body of a 2xx response, and throws on any other status. */
   async callRoute(method: Method, path: string, body?: unknown): Promise<unknown> {
-    const response = await this.sendRequest(method, path, body);
-    if (response.status >= 300) {
-      throw new Error(`${method} ${path} failed: response=${JSON.stringify(response)}`);
-    }
-    return response.body;
+    return getSuccessBody(`${method} ${path}`, await this.sendRequest(method, path, body));
   }
 
   async sendBatch(operations: readonly unknown[]): Promise<OperationResult[]> {

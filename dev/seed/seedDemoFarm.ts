@@ -3,14 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { addMember, createOrganisation, registerAccount, type ServerAccess } from './accountFlows';
 import { ApiCaller, createOperation } from './ApiCaller';
 import { createCageNetHistories } from './cageNets';
-import { DEMO_LOGINS, DEMO_PASSWORD } from './demoLogins';
+import { DEMO_LOGINS, DEMO_PASSWORD, getDemoLogin, type DemoLogin } from './demoLogins';
 import { createShiftSequences } from './demoShifts';
 import { createDemoSite, FIRST_SITE, listSiteOperations, SECOND_SITE } from './demoSites';
 import { sendSequences } from './OperationSequence';
 import { createOtherNetHistories } from './otherNets';
-import type { Role } from '../../src/generated/zod.gen';
-
-type DemoLogin = (typeof DEMO_LOGINS)[number];
 
 const SECOND_DIVER: DemoLogin = {
   role: 'diver',
@@ -22,12 +19,6 @@ const SECOND_WORKSHOP: DemoLogin = {
   name: 'Tomas Petrauskas',
   email: 'tomas@netloft.example',
 };
-
-function getDemoLogin(role: Role): DemoLogin {
-  const login = DEMO_LOGINS.find((candidate) => candidate.role === role);
-  if (!login) throw new Error(`DEMO_LOGINS has no entry with role=${role}`);
-  return login;
-}
 
 /** Tries every login, since a developer can have changed one password while trying the app. */
 async function isSeeded(baseUrl: string): Promise<boolean> {

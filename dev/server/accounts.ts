@@ -9,6 +9,7 @@ import {
   type ApiResponse,
   type ServerState,
 } from './state';
+import { MAX_PASSWORD_BYTES } from '../../src/domain/accountFields';
 import {
   zEmail,
   zEmailCodeRequest,
@@ -19,8 +20,6 @@ import {
   zRegistrationRequest,
   type Tokens,
 } from '../../src/generated/zod.gen';
-
-const MAX_PASSWORD_BYTES = 72;
 
 export const zNormalizedEmail = zEmail
   .trim()

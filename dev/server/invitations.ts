@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   changePassword,
   createAccount,
@@ -18,7 +20,7 @@ import {
 } from './state';
 import { zInvitationRequest, type Invitation, type Member } from '../../src/generated/zod.gen';
 
-const INVITATION_LIFETIME_MS = 7 * 86_400_000;
+const INVITATION_LIFETIME_MS = 7 * millisecondsInDay;
 
 function authenticateManager(state: ServerState, accessToken: string): Caller {
   const caller = authenticateMember(state, accessToken);

@@ -4,7 +4,7 @@ import { createTextField } from './fieldSchemas';
 import { zEmail, zName, zVerificationCode } from '../generated/zod.gen';
 
 export const MIN_PASSWORD_LENGTH = 8;
-const MAX_PASSWORD_BYTES = 72;
+export const MAX_PASSWORD_BYTES = 72;
 
 // z.email() refuses addresses that the server accepts, such as bjørn@example.no and a&b@example.no.
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;

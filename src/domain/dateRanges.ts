@@ -11,7 +11,7 @@ import {
 } from 'date-fns';
 
 import { parseCalendarDate, toCalendarDate, type DateRange } from './calendarDates';
-import { formatDate } from './format';
+import { formatShortCalendarDate } from './format';
 
 function createRange(start: Date, end: Date): DateRange {
   return { startDate: toCalendarDate(start), endDate: toCalendarDate(end) };
@@ -43,6 +43,6 @@ export function getRangeBounds({ startDate, endDate }: DateRange): {
 }
 
 export function formatDateRange({ startDate, endDate }: DateRange): string {
-  const start = formatDate(parseCalendarDate(startDate));
-  return startDate === endDate ? start : `${start} – ${formatDate(parseCalendarDate(endDate))}`;
+  const start = formatShortCalendarDate(startDate);
+  return startDate === endDate ? start : `${start} – ${formatShortCalendarDate(endDate)}`;
 }

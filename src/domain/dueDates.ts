@@ -1,4 +1,5 @@
 import { addDays, startOfDay } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Net } from '../generated/zod.gen';
 
@@ -16,11 +17,10 @@ export interface DueStatus {
 }
 
 const DUE_SOON_DAYS = 7;
-const DAY_MS = 86_400_000;
 
 /** Days since 1970-01-01 on the phone's calendar. Compute it once for a whole list. */
 export function getDayNumber(instant: Date): number {
-  return Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()) / DAY_MS;
+  return Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()) / millisecondsInDay;
 }
 
 function getSchedule(net: Net, kind: MaintenanceKind) {

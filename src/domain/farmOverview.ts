@@ -18,12 +18,12 @@ export interface FarmOverview {
 
 type NetComparator = (left: Net, right: Net) => number;
 
-function createPreference(isPreferred: (net: Net) => boolean): NetComparator {
+function createPriorityComparator(isPreferred: (net: Net) => boolean): NetComparator {
   return (left, right) => Number(isPreferred(right)) - Number(isPreferred(left));
 }
 
-const preferDeployed = createPreference((net) => net.status === 'deployed');
-const preferDueNow = createPreference((net) => getFlagDays(net).dueSoonFrom === -Infinity);
+const preferDeployed = createPriorityComparator((net) => net.status === 'deployed');
+const preferDueNow = createPriorityComparator((net) => getFlagDays(net).dueSoonFrom === -Infinity);
 
 function compareOverdueNets(left: Net, right: Net): number {
   return (
@@ -50,7 +50,9 @@ export function getFarmOverview(
   locations: FarmRecords['locations'],
   todayNumber: number,
 ): FarmOverview {
-  const preferAtCage = createPreference((net) => locations.get(net.locationId)?.kind === 'cage');
+  const preferAtCage = createPriorityComparator(
+    (net) => locations.get(net.locationId)?.kind === 'cage',
+  );
   const comparators = { overdue: compareOverdueNets, due_soon: compareDueSoonNets };
   const statusCounts = { deployed: 0, clean: 0, dirty: 0, in_repair: 0, storage: 0 };
   const flaggedNets: FarmOverview['flaggedNets'] = {

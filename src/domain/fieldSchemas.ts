@@ -34,8 +34,8 @@ function parseNumber(limits: z.ZodType, text: string, context: z.RefinementCtx):
   if (!/^-?(\d+[.,]?\d*|[.,]\d+)$/.test(text)) return rejectInput(context, 'Enter a number.');
   // "1,200" is 1200 to some readers and 1.2 to others.
   if (/^[1-9]\d{0,2},\d{3}$/.test(text)) {
-    const readings = `${text.replace(',', '')} or ${Number(text.replace(',', '.'))}`;
-    return rejectInput(context, `Enter this as ${readings}.`);
+    const alternatives = `${text.replace(',', '')} or ${Number(text.replace(',', '.'))}`;
+    return rejectInput(context, `Enter this as ${alternatives}.`);
   }
   return checkLimits(limits, Number(text.replace(',', '.')), context);
 }

@@ -22,6 +22,10 @@ export function formatCalendarDate(date: CalendarDate): string {
   return format(parseCalendarDate(date), 'd MMMM yyyy');
 }
 
+export function formatShortCalendarDate(date: CalendarDate): string {
+  return formatDate(parseCalendarDate(date));
+}
+
 /** "1 net", "1,200 nets". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   const digits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');

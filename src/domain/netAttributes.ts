@@ -1,5 +1,4 @@
-import { parseCalendarDate } from './calendarDates';
-import { formatDate } from './format';
+import { formatShortCalendarDate } from './format';
 import type { Net } from '../generated/zod.gen';
 
 /** Text for the profile and the reports. A value that was not recorded is undefined. */
@@ -26,6 +25,6 @@ export function getOriginAttributes(net: Net): ValuesByLabel {
     Manufacturer: net.manufacturer,
     Supplier: net.supplier,
     'Serial number': net.serialNumber,
-    Purchased: net.purchaseDate && formatDate(parseCalendarDate(net.purchaseDate)),
+    Purchased: net.purchaseDate && formatShortCalendarDate(net.purchaseDate),
   };
 }

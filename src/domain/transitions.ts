@@ -62,7 +62,7 @@ interface NetState {
   archived: boolean;
 }
 
-function listAvailable<Key extends string>(
+function listPermittedRuleKeys<Key extends string>(
   rules: Record<Key, Permission>,
   net: NetState,
   role: Role,
@@ -74,9 +74,9 @@ function listAvailable<Key extends string>(
 }
 
 export function listQuickActions(net: NetState, role: Role): QuickAction[] {
-  return listAvailable(QUICK_ACTION_RULES, net, role);
+  return listPermittedRuleKeys(QUICK_ACTION_RULES, net, role);
 }
 
 export function listLoggableEventTypes(net: NetState, role: Role): LoggedEventType[] {
-  return listAvailable(LOGGED_EVENT_RULES, net, role);
+  return listPermittedRuleKeys(LOGGED_EVENT_RULES, net, role);
 }

@@ -8,23 +8,18 @@ import {
   submitRegistration,
   submitSignIn,
 } from '../support/accountActions';
-import { setUpFarmFactory } from '../support/farmFixture';
+import { setUpFarmFactory, setUpServer } from '../support/farmFixture';
 import { updateMember } from '../support/farmMembers';
 import { createPhone, renderApp, renderAppAs } from '../support/renderApp';
-import { startGoServer, type TestServer } from '../support/servers';
+import { startGoServer } from '../support/servers';
 import { createAccountFields, createTestFarm } from '../support/testFarm';
 import { openFromMore, openTab, pressButton, typeText } from '../support/userActions';
 
-let server: TestServer;
-
-beforeAll(async () => {
-  server = await startGoServer();
-});
-afterAll(() => server.stop());
+const getServer = setUpServer(startGoServer);
 
 it('check 1: a new account sets up its organisation, sees "No nets yet" and is a manager', async () => {
-  renderApp(createPhone(server));
-  await submitRegistration(server, createAccountFields('manager'));
+  renderApp(createPhone(getServer()));
+  await submitRegistration(getServer(), createAccountFields('manager'));
 
   await typeText('Organisation name', 'Fjord Salmon');
   await typeText('First site name', 'Frøya');
@@ -38,16 +33,16 @@ it('check 1: a new account sets up its organisation, sees "No nets yet" and is a
 it.each(['bjørn@example.no', 'a&b@example.no'])(
   "takes an invitation for %s from the People screen to the new member's Home",
   async (email) => {
-    const farm = await createTestFarm(server);
+    const farm = await createTestFarm(getServer());
     await renderAppAs(farm, 'manager');
     await openFromMore('People');
     await submitInvitation(email, 'Workshop staff');
     await screen.findByText('Invitation sent');
     await screen.unmountAsync();
-    renderApp(createPhone(server));
+    renderApp(createPhone(getServer()));
 
     const account = { email, name: 'Bjørn Aas', password: 'blåskjell' };
-    await submitInvitationCode(account, await server.readVerificationCode(email));
+    await submitInvitationCode(account, await getServer().readVerificationCode(email));
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
     const actualMembers = [...(await farm.pullRecords()).members.values()];
@@ -58,23 +53,23 @@ it.each(['bjørn@example.no', 'a&b@example.no'])(
 );
 
 it('takes a password reset from Sign-in to Home, and the new password works', async () => {
-  const { email } = (await createTestFarm(server)).members.diver;
+  const { email } = (await createTestFarm(getServer())).members.diver;
   const password = 'a new password';
-  renderApp(createPhone(server));
+  renderApp(createPhone(getServer()));
 
   await requestCode('Forgot password?', email);
-  await typeText('Code', await server.readVerificationCode(email));
+  await typeText('Code', await getServer().readVerificationCode(email));
   await typeText('New password', password);
   await pressButton('Save and sign in');
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
-  const caller = new ApiCaller(server.baseUrl);
+  const caller = new ApiCaller(getServer().baseUrl);
   const actual = await caller.sendRequest('POST', '/auth/login', { email, password });
   expect(actual.status).toBe(200);
 });
 
 it('signs a deactivated member out without a touch', async () => {
-  const farm = await createTestFarm(server);
+  const farm = await createTestFarm(getServer());
   await renderAppAs(farm, 'diver');
 
   await updateMember(farm, 'diver', { active: false });
@@ -83,9 +78,9 @@ it('signs a deactivated member out without a touch', async () => {
 });
 
 it("refuses a deactivated member's sign-in with an inline message", async () => {
-  const farm = await createTestFarm(server);
+  const farm = await createTestFarm(getServer());
   await updateMember(farm, 'diver', { active: false });
-  renderApp(createPhone(server));
+  renderApp(createPhone(getServer()));
 
   await submitSignIn(farm.members.diver);
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { findNetByCode } from '../../src/domain/records/queries';
+import { listAllEvents } from '../../src/domain/records/recordChanges';
 import { setUpFarmFactory } from '../support/farmFixture';
 import { renderAppAs } from '../support/renderApp';
 import { startGoServer } from '../support/servers';
@@ -55,7 +56,7 @@ it('names the one deployed net of 20 with its reason, before the confirmation', 
   );
 });
 
-it('stores the other 19 with one confirmation, and sends them in one request', async () => {
+it('sends the other 19 in one request', async () => {
   const { farm, phone } = await scanLoadOffline();
   await confirmStorage();
   const earlierRequestCount = phone.network.sentRequests.length;
@@ -77,7 +78,7 @@ it('conflicts only on the net that another member changed meanwhile', async () =
   phone.network.setOffline(false);
 
   await waitFor(async () => expect(await pullUnstoredCodes(farm)).toEqual(['N-007', 'N-020']));
-  const events = [...(await farm.pullRecords()).eventsByNetId.values()].flat();
+  const events = listAllEvents(await farm.pullRecords());
   expect(events.filter(({ isHistoryOnly }) => isHistoryOnly)).toMatchObject([
     { netId: changedNetId },
   ]);

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { listAllEvents } from '../../src/domain/records/recordChanges';
 import { setUpFarmFactory } from '../support/farmFixture';
 import { renderAppAs } from '../support/renderApp';
 import { startGoServer } from '../support/servers';
@@ -68,7 +69,7 @@ it('check 11: an unknown tag creates nothing', async () => {
   await pressButton('Scan another tag');
   await presentTag(phone, net.tagUid);
   await waitFor(async () => expect(await pullNetEvents(farm, net, 'scan')).toHaveLength(1));
-  const { nets, eventsByNetId } = await farm.pullRecords();
-  expect([...nets.values()]).toEqual([net]);
-  expect([...eventsByNetId.values()].flat()).toHaveLength(1);
+  const records = await farm.pullRecords();
+  expect([...records.nets.values()]).toEqual([net]);
+  expect(listAllEvents(records)).toHaveLength(1);
 });

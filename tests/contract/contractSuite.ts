@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  ApiCaller,
-  createOperation,
-  type EventInput,
-  type HttpResponse,
-} from '../../dev/seed/ApiCaller';
+import { ApiCaller, createOperation, type EventInput } from '../../dev/seed/ApiCaller';
+import type { ApiResponse } from '../../dev/server/state';
 import {
   zErrorResponse,
   type ErrorCode,
@@ -13,6 +9,7 @@ import {
   type Operation,
   type Role,
 } from '../../src/generated/zod.gen';
+import { setUpServer } from '../support/farmFixture';
 import { startGoServer, startMemoryServer, type TestServer } from '../support/servers';
 import type { TestFarm } from '../support/testFarm';
 
@@ -27,12 +24,7 @@ export function describeOnBothServers(
   defineTests: (getServer: () => TestServer) => void,
 ): void {
   describe.each(SERVERS)(`${subject} on the $name server`, ({ startServer }) => {
-    let server: TestServer;
-    beforeAll(async () => {
-      server = await startServer();
-    });
-    afterAll(() => server.stop());
-    defineTests(() => server);
+    defineTests(setUpServer(startServer));
   });
 }
 
@@ -50,11 +42,11 @@ export function createEventOperation(net: Net, input: EventInput): Operation {
   return createOperation({ op: 'event.create', payload }, net.version);
 }
 
-export function expectError(actual: HttpResponse, status: number, errorCode: ErrorCode): void {
+export function expectError(actual: ApiResponse, status: number, errorCode: ErrorCode): void {
   expect(actual).toMatchObject({ status, body: { errorCode } });
 }
 
-export function expectInvalidField(actual: HttpResponse, fieldName: string): void {
+export function expectInvalidField(actual: ApiResponse, fieldName: string): void {
   expectError(actual, 422, 'validation_failed');
   expect(Object.keys(zErrorResponse.parse(actual.body).fieldErrors ?? {})).toEqual([fieldName]);
 }

@@ -1,3 +1,4 @@
+import { setUpServer } from '../support/farmFixture';
 import { ComparedFarm, type ComparedResult } from './random/ComparedFarm';
 import {
   OPERATION_NAMES,
@@ -48,25 +49,17 @@ async function generateExchanges(server: TestServer, seed: number): Promise<Exch
   return exchanges;
 }
 
-let memoryServer: TestServer;
-beforeAll(async () => {
-  memoryServer = await startMemoryServer();
-});
-afterAll(() => memoryServer.stop());
+const getMemoryServer = setUpServer(startMemoryServer);
 
 describe('the Go server', () => {
-  let goServer: TestServer;
-  beforeAll(async () => {
-    // The long interval keeps the daily due summary, which only this server sends, out of the records.
-    goServer = await startGoServer({ env: { JOB_INTERVAL: '24h' } });
-  });
-  afterAll(() => goServer.stop());
+  // The long interval keeps the daily due summary, which only this server sends, out of the records.
+  const getGoServer = setUpServer(() => startGoServer({ env: { JOB_INTERVAL: '24h' } }));
 
   it.each(listSeeds(SEED_COUNT))('agrees with the in-memory server on seed %i', async (seed) => {
-    const goFarm = await ComparedFarm.create(goServer);
+    const goFarm = await ComparedFarm.create(getGoServer());
     await goFarm.pullChanges();
 
-    for (const expected of await generateExchanges(memoryServer, seed)) {
+    for (const expected of await generateExchanges(getMemoryServer(), seed)) {
       // Jest's --expand flag prints the request along with the difference.
       expect(await performExchange(goFarm, expected.request)).toEqual(expected);
     }
@@ -77,7 +70,7 @@ describe('the operations of the default seeds', () => {
   const exchanges: Exchange[] = [];
   beforeAll(async () => {
     for (const seed of listSeeds(DEFAULT_SEED_COUNT)) {
-      exchanges.push(...(await generateExchanges(memoryServer, seed)));
+      exchanges.push(...(await generateExchanges(getMemoryServer(), seed)));
     }
   });
 

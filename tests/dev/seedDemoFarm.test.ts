@@ -1,11 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { ApiCaller } from '../../dev/seed/ApiCaller';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/seed/demoLogins';
 import { seedDemoFarm } from '../../dev/seed/seedDemoFarm';
 import { getDayNumber, hasFlag } from '../../src/domain/dueDates';
 import { zNetStatus, zTokens, type Records } from '../../src/generated/zod.gen';
 import { describeOnBothServers } from '../contract/contractSuite';
-
-const HOUR_MS = 3_600_000;
 
 describeOnBothServers('the demo farm', (getServer) => {
   let records: Records;
@@ -68,7 +68,7 @@ describeOnBothServers('the demo farm', (getServer) => {
 
   it('has one shift of more than 16 hours', () => {
     const actual = records.shifts.filter(
-      ({ inAt, outAt = inAt }) => Date.parse(outAt) - Date.parse(inAt) > 16 * HOUR_MS,
+      ({ inAt, outAt = inAt }) => Date.parse(outAt) - Date.parse(inAt) > 16 * millisecondsInHour,
     );
 
     expect(actual).toHaveLength(1);

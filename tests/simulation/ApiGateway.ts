@@ -59,7 +59,7 @@ export class ApiGateway {
     return isUnprocessable && faults.isEnabled;
   }
 
-  /** Neither server expires a token in virtual time, so it gets an invalid one in its place. */
+  /** Neither server expires a token in virtual time, so an invalid token is substituted. */
   private applyExpiry(request: FarmRequest): FarmRequest {
     if (request.url === '/auth/refresh' && this.isRefreshTokenExpired) {
       return { ...request, body: { refreshToken: EXPIRED_TOKEN } };
@@ -74,7 +74,7 @@ export class ApiGateway {
     for (const [index, operation] of operations.slice(0, results.length).entries()) {
       const status = results[index]?.status;
       environment.writeLog('outcome', { member: account.name, status, operation });
-      if (status === 200) environment.ledger.recordAcceptance(account.id, operation);
+      if (status === 200) environment.actionLog.recordAcceptance(account.id, operation);
       if (status === 409) environment.addCount('conflict');
       if (status === 403 || status === 422) environment.addCount('rejection');
     }

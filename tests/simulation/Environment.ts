@@ -1,4 +1,4 @@
-import { ActionLedger } from './ActionLedger';
+import { ActionLog } from './ActionLog';
 import { BufferedRandom } from './BufferedRandom';
 import { FaultInjector, type FaultKind } from './FaultInjector';
 import { Scheduler } from './Scheduler';
@@ -24,7 +24,7 @@ export class Environment {
   readonly random: BufferedRandom;
   readonly faults: FaultInjector;
   readonly scheduler = new Scheduler();
-  readonly ledger = new ActionLedger();
+  readonly actionLog = new ActionLog();
   /** Called after each request that can have changed the server's records. */
   readonly changeListeners = new ListenerSet();
   readonly counts = new Map<CounterName, number>();

@@ -2,6 +2,7 @@ import type { Method } from 'axios';
 
 import type { Environment } from './Environment';
 import type { FarmApi } from './farmApi';
+import { getSuccessBody } from '../../dev/seed/ApiCaller';
 import type { OperationInput } from '../../src/domain/operations/types';
 import { EMPTY_RECORDS, type FarmRecords } from '../../src/domain/records/farmRecords';
 import { mergeRecords } from '../../src/domain/records/RecordsBuilder';
@@ -58,9 +59,6 @@ export class OfficeManager {
   ) {
     const timeMs = this.environment.scheduler.getTime();
     const response = await this.api.sendRequest({ method, url, body, accessToken }, timeMs);
-    if (response.status >= 300) {
-      throw new Error(`${method} ${url} failed: response=${JSON.stringify(response)}`);
-    }
-    return response.body;
+    return getSuccessBody(`${method} ${url}`, response);
   }
 }

@@ -4,8 +4,10 @@ import type { ApiGateway } from './ApiGateway';
 import type { AppProcess } from './AppProcess';
 import type { Environment } from './Environment';
 import type { FarmRequest } from './farmApi';
+import { ABNORMAL_CLOSE_CODE } from '../../dev/fakes/FakeNetwork';
 import { ListenerSet } from '../../dev/fakes/ListenerSet';
 import type { ApiResponse } from '../../dev/server/state';
+import { MAX_PAGE_SIZE } from '../../src/api/limits';
 import type { Network, Socket, SocketHandlers } from '../../src/services/Network';
 import {
   CAPTIVE_PORTAL_RESPONSE,
@@ -18,8 +20,7 @@ import {
 /** Beyond the app's timeout, so that a request can arrive after the app has sent it again. */
 const MAX_DELAY_MS = 40_000;
 /** A farm this small needs small pages for a pull to be interrupted between two of them. */
-const PAGE_SIZES = [4, 20, 5000];
-const ABNORMAL_CLOSE_CODE = 1006;
+const PAGE_SIZES = [4, 20, MAX_PAGE_SIZE];
 
 /** One process's connection, which loses, delays and duplicates messages. */
 export class SimulatedNetwork implements Network {

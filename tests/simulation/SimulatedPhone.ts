@@ -1,4 +1,4 @@
-import type { UserAction } from './ActionLedger';
+import type { UserAction } from './ActionLog';
 import { ApiGateway } from './ApiGateway';
 import { AppProcess } from './AppProcess';
 import type { Environment } from './Environment';

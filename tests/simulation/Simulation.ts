@@ -1,3 +1,5 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
 import { Environment, type CounterName } from './Environment';
 import type { FarmApi } from './farmApi';
 import {
@@ -11,18 +13,22 @@ import { OfficeManager } from './OfficeManager';
 import { SimulatedPhone } from './SimulatedPhone';
 import { runUserAction } from './userActions';
 import { hasFailedTest } from '../../src/domain/dueDates';
-import { listRows } from '../../src/domain/records/recordChanges';
+import { listAllEvents } from '../../src/domain/records/recordChanges';
 import { zRole, type ErrorCode } from '../../src/generated/zod.gen';
 
 const STEP_COUNT = 60;
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 /** The short ones start a step in the middle of a storage write or a request. */
 const STEP_INTERVALS_MS = [0, 5, 40, 150, 600, 3000, 20_000];
-const CLOCK_ERRORS_MS = [-400 * DAY_MS, -DAY_MS, -5 * MINUTE_MS, 5 * MINUTE_MS, 400 * DAY_MS];
+const CLOCK_ERRORS_MS = [
+  -400 * millisecondsInDay,
+  -millisecondsInDay,
+  -5 * millisecondsInMinute,
+  5 * millisecondsInMinute,
+  400 * millisecondsInDay,
+];
 const START_DURATION_MS = 20_000;
 /** Exceeds a delayed request, one phone's longest backoff and another's timer, in a row. */
-const SETTLE_DURATION_MS = 4 * MINUTE_MS;
+const SETTLE_DURATION_MS = 4 * millisecondsInMinute;
 
 export interface SimulationResult {
   violations: string[];
@@ -96,7 +102,7 @@ export class Simulation {
     if (!phone.isOffline) {
       phone.isOffline = faults.shouldInject('offline');
     } else if (faults.shouldInject('daysOffline')) {
-      scheduler.skipTime(random.getInteger(1, 10) * DAY_MS);
+      scheduler.skipTime(random.getInteger(1, 10) * millisecondsInDay);
     } else if (random.getBoolean(12)) {
       phone.isOffline = false;
       network.reportReconnect();
@@ -122,12 +128,12 @@ export class Simulation {
   }
 
   private async findViolations(): Promise<string[]> {
-    const { ledger } = this.environment;
+    const { actionLog } = this.environment;
     const records = await this.office.pullRecords();
     const violations = [
-      ...ledger.unexpectedErrors.map((error) => `unexpected error: ${String(error)}`),
-      ...checkActions(ledger, this.phones),
-      ...checkEffects(ledger, records),
+      ...actionLog.unexpectedErrors.map((error) => `unexpected error: ${String(error)}`),
+      ...checkActions(actionLog, this.phones),
+      ...checkEffects(actionLog, records),
       ...checkFailedNets(records),
     ];
     for (const phone of this.phones) {
@@ -141,8 +147,7 @@ export class Simulation {
   private async countOutcomes(): Promise<void> {
     const { environment } = this;
     const records = await this.office.pullRecords();
-    const historyOnlyEvents =
-      listRows(records).events?.filter((event) => event.isHistoryOnly) ?? [];
+    const historyOnlyEvents = listAllEvents(records).filter((event) => event.isHistoryOnly);
     const deployedNets = [...records.nets.values()].filter(({ status }) => status === 'deployed');
     const countEntries = (errorCode: ErrorCode) =>
       listNotSentEntries(this.phones).filter((entry) => entry.errorCode === errorCode).length;

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { getActionKey, type ActionLedger } from './ActionLedger';
+import { getActionKey, type ActionLog } from './ActionLog';
 import type { SimulatedPhone } from './SimulatedPhone';
 import { findVersionedNet } from '../../src/domain/operations/versions';
 import type { FarmRecords } from '../../src/domain/records/farmRecords';
@@ -27,17 +27,17 @@ export function listNotSentEntries(phones: SimulatedPhone[]) {
 }
 
 /** Every confirmed action was accepted once, is under "Not sent", or was discarded by its user. */
-export function* checkActions(ledger: ActionLedger, phones: SimulatedPhone[]) {
-  const acceptedKeys = [...ledger.acceptancesById.values()].map(({ memberId, operation }) =>
+export function* checkActions(actionLog: ActionLog, phones: SimulatedPhone[]) {
+  const acceptedKeys = [...actionLog.acceptancesById.values()].map(({ memberId, operation }) =>
     getActionKey(memberId, operation),
   );
   const allEntries = listNotSentEntries(phones);
   // Equal actions, such as two scans of one net, share a key, so the check compares counts.
-  for (const key of new Set([...ledger.actions.map((action) => action.key), ...acceptedKeys])) {
-    const actions = ledger.actions.filter((action) => action.key === key);
+  for (const key of new Set([...actionLog.actions.map((action) => action.key), ...acceptedKeys])) {
+    const actions = actionLog.actions.filter((action) => action.key === key);
     const entries = allEntries.filter((entry) => entry.key === key);
     const acceptedCount = acceptedKeys.filter((other) => other === key).length;
-    const discardedCount = ledger.discardedKeys.filter((other) => other === key).length;
+    const discardedCount = actionLog.discardedKeys.filter((other) => other === key).length;
     const confirmedCount = actions.filter(({ status }) => status === 'confirmed').length;
     const maxCount = actions.filter(({ status }) => status !== 'cancelled').length;
     // After a 500, the app cannot know whether the server has the operation.
@@ -52,8 +52,8 @@ export function* checkActions(ledger: ActionLedger, phones: SimulatedPhone[]) {
 }
 
 /** The server's records show the effect of each accepted operation exactly once. */
-export function* checkEffects(ledger: ActionLedger, records: FarmRecords) {
-  const operations = [...ledger.acceptancesById.values()].map(({ operation }) => operation);
+export function* checkEffects(actionLog: ActionLog, records: FarmRecords) {
+  const operations = [...actionLog.acceptancesById.values()].map(({ operation }) => operation);
   const rowsById = indexRows(records);
   for (const { op, payload } of operations) {
     if (!rowsById.has(payload.id)) yield `missing record: op=${op} id=${payload.id}`;

@@ -9,13 +9,13 @@ import { signOut } from '../../src/store/session/sessionThunks';
 import { StorageError } from '../../src/store/StorageError';
 
 async function recordWork(environment: Environment, phone: SimulatedPhone): Promise<void> {
-  const { ledger, random } = environment;
+  const { actionLog, random } = environment;
   const { account, app, failedActions } = phone;
   const records = selectRecords(app.store.getState());
   const drafts = createRandomDrafts(random, records, account.id, random.pickItem([1, 1, 1, 4]));
   if (drafts.length === 0) return;
   environment.writeLog('tap', { member: account.name, drafts });
-  const actions = drafts.map((draft) => ledger.recordAction(account.id, draft));
+  const actions = drafts.map((draft) => actionLog.recordAction(account.id, draft));
   try {
     await app.store.dispatch(enqueueOperations(drafts));
   } catch (error) {
@@ -30,13 +30,13 @@ async function recordWork(environment: Environment, phone: SimulatedPhone): Prom
 }
 
 async function reviewNotSent(environment: Environment, phone: SimulatedPhone): Promise<void> {
-  const { ledger, random } = environment;
+  const { actionLog, random } = environment;
   const { store } = phone.app;
   const entries = selectRejectedEntries(store.getState());
   const entry = random.pickItem(entries);
   if (random.getBoolean(15)) {
     environment.addCount('discard');
-    ledger.recordDiscard(phone.account.id, entry.operation);
+    actionLog.recordDiscard(phone.account.id, entry.operation);
     await store.dispatch(discardEntry(entry));
   } else {
     environment.addCount('retry');
@@ -61,6 +61,6 @@ export async function runUserAction(
     else if (hasRejectedEntry && random.getBoolean(30)) await reviewNotSent(environment, phone);
     else await recordWork(environment, phone);
   } catch (error) {
-    if (!isExpectedError(error)) environment.ledger.unexpectedErrors.push(error);
+    if (!isExpectedError(error)) environment.actionLog.unexpectedErrors.push(error);
   }
 }

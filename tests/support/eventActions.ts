@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import type { TestFarm } from './testFarm';
 import { chooseOption, pressButton, typeText } from './userActions';
+import { listAllEvents } from '../../src/domain/records/recordChanges';
 import type { EventType, NetEvent } from '../../src/generated/zod.gen';
 
 /** From a net's profile, opens Log event and chooses the tile with `typeLabel`. */
@@ -30,8 +31,8 @@ export function createFarmStrengthTest(
 /** Waits until the server has an event of `type`, and returns it. */
 export async function waitForServerEvent(farm: TestFarm, type: EventType): Promise<NetEvent> {
   return waitFor(async () => {
-    const { eventsByNetId } = await farm.pullRecords();
-    const event = [...eventsByNetId.values()].flat().find((candidate) => candidate.type === type);
+    const events = listAllEvents(await farm.pullRecords());
+    const event = events.find((candidate) => candidate.type === type);
     if (!event) throw new Error(`server has no event with type=${type}`);
     return event;
   });

@@ -1,7 +1,7 @@
 import { createTemporaryDatabase, dropDatabase } from '../../dev/backend/databases';
 import { readDatabaseUrl } from '../../dev/backend/databaseUrl';
 import { spawnGoServer } from '../../dev/backend/goServer';
-import { Mailbox } from '../../dev/backend/Mailbox';
+import { Mailbox, type Mail } from '../../dev/backend/Mailbox';
 import type { ServerAccess } from '../../dev/seed/accountFlows';
 import { createMemoryServer, type MemoryServer } from '../../dev/server/memoryServer';
 
@@ -12,7 +12,6 @@ export interface TestServer extends ServerAccess {
 export type MemoryTestServer = TestServer & MemoryServer;
 
 export interface GoTestServer extends TestServer {
-  databaseUrl: string;
   processId: number;
 }
 
@@ -21,27 +20,37 @@ export async function startMemoryServer(): Promise<MemoryTestServer> {
   return { ...(await createMemoryServer({ onMail: addMail })), readVerificationCode };
 }
 
-/** Starts the binary that globalSetup built, on a new database. `env` overrides its configuration. */
+/** Starts the binary that globalSetup built. `env` overrides its configuration. */
+export function spawnTestServer(
+  databaseUrl: string,
+  onMail: (mail: Mail) => void,
+  env?: Record<string, string>,
+) {
+  const variables: NodeJS.Dict<string> = process.env;
+  return spawnGoServer({
+    databaseUrl,
+    binaryPath: variables.NETLOFT_SERVER_BINARY,
+    env: { AUTH_RATE_LIMIT: '1000000', ...env },
+    onMail,
+  });
+}
+
+/** Runs on a new database, which `stop` drops. */
 export async function startGoServer(
   options: { env?: Record<string, string> } = {},
 ): Promise<GoTestServer> {
-  const variables: NodeJS.Dict<string> = process.env;
   const { addMail, readVerificationCode } = new Mailbox();
   const databaseUrl = await createTemporaryDatabase(readDatabaseUrl());
-  const server = await spawnGoServer({
-    databaseUrl,
-    binaryPath: variables.NETLOFT_SERVER_BINARY,
-    env: { AUTH_RATE_LIMIT: '1000000', ...options.env },
-    onMail: addMail,
-  }).catch(async (error: unknown) => {
-    await dropDatabase(databaseUrl);
-    throw error;
-  });
+  const server = await spawnTestServer(databaseUrl, addMail, options.env).catch(
+    async (error: unknown) => {
+      await dropDatabase(databaseUrl);
+      throw error;
+    },
+  );
 
   server.exit.catch(console.error);
   return {
     baseUrl: server.baseUrl,
-    databaseUrl,
     processId: server.processId,
     readVerificationCode,
     stop: async () => {

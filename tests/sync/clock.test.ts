@@ -1,11 +1,12 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { setUpSyncFixture } from './support/syncFixture';
 import { createEventDraft } from '../../src/domain/operations/drafts';
 import { startMemoryServer } from '../support/servers';
 
 const createFixture = setUpSyncFixture(startMemoryServer);
 
-const HOUR_MS = 3_600_000;
-const YEAR_MS = 365 * 24 * HOUR_MS;
+const YEAR_MS = 365 * 24 * millisecondsInHour;
 
 it.each([
   ['ahead', YEAR_MS],
@@ -18,11 +19,11 @@ it.each([
     await app.runCycles();
     app.services.network.setOffline(true);
     await app.restart();
-    app.services.clock.offsetMs += 5 * HOUR_MS;
+    app.services.clock.offsetMs += 5 * millisecondsInHour;
 
     const [operation] = await app.enqueueOffline(drafts.deploy);
 
-    const elapsedHours = (Date.parse(operation?.createdAt ?? '') - Date.now()) / HOUR_MS;
+    const elapsedHours = (Date.parse(operation?.createdAt ?? '') - Date.now()) / millisecondsInHour;
     expect(elapsedHours).toBeCloseTo(5, 1);
   },
 );
@@ -38,9 +39,9 @@ it('dates no work before the last pull when the clock is set back offline', asyn
 
 it('applies two changes of a net in order when the clock is set back between them', async () => {
   const { app, drafts, pullEvents } = await createFixture('diver');
-  app.services.clock.offsetMs = HOUR_MS;
+  app.services.clock.offsetMs = millisecondsInHour;
   await app.enqueueOffline(drafts.deploy);
-  app.services.clock.offsetMs = -HOUR_MS;
+  app.services.clock.offsetMs = -millisecondsInHour;
   await app.enqueueOffline(drafts.recover);
 
   await app.reconnect();

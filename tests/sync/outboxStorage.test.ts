@@ -21,16 +21,28 @@ it('keeps two operations that are enqueued at once, in order', async () => {
   expect(await pullEvents()).toMatchObject([{ toStatus: 'deployed' }, { toStatus: 'dirty' }]);
 });
 
-it('does not take a failed read for an empty outbox', async () => {
-  const { app, drafts } = await createFixture('diver');
-  await app.enqueueOffline(drafts.deploy);
-  jest.spyOn(app.services.storage, 'getItems').mockRejectedValueOnce(new Error('I/O error'));
-  await app.restart();
-  expect(app.state.session.status).toBe('restore_failed');
+describe('a failed read of the outbox', () => {
+  async function restartWithFailedRead(): Promise<TestApp> {
+    const { app, drafts } = await createFixture('diver');
+    await app.enqueueOffline(drafts.deploy);
+    jest.spyOn(app.services.storage, 'getItems').mockRejectedValueOnce(new Error('I/O error'));
+    await app.restart();
+    return app;
+  }
 
-  await app.restart();
+  it('is not treated as an empty outbox', async () => {
+    const app = await restartWithFailedRead();
 
-  expect(app.pendingCount).toBe(1);
+    expect(app.state.session.status).toBe('restore_failed');
+  });
+
+  it('leaves the operation pending at the next start', async () => {
+    const app = await restartWithFailedRead();
+
+    await app.restart();
+
+    expect(app.pendingCount).toBe(1);
+  });
 });
 
 describe('on a full disk', () => {

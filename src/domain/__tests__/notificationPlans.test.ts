@@ -5,7 +5,7 @@ import type { AlertKind, AlertRecord, Net, Role } from '../../generated/zod.gen'
 import { getAlertIdentifier, listCurrentAlerts, planDueSummaries } from '../notificationPlans';
 
 const NOON = new Date(2027, 2, 10, 12);
-const BEFORE_DAWN = new Date(2027, 2, 10, 5);
+const BEFORE_SUMMARY_HOUR = new Date(2027, 2, 10, 5);
 
 function createAlert(kind: AlertKind, at: Date): AlertRecord {
   return { id: 'alert', memberId: 'member', kind, at: at.toISOString(), text: 'Text' };
@@ -47,7 +47,7 @@ describe('listCurrentAlerts', () => {
 });
 
 describe('planDueSummaries', () => {
-  it('follows a net from fine through due soon to overdue', () => {
+  it('follows a net from not due through due soon to overdue', () => {
     const actual = planSummaries([createNetDueIn(9)]).map(({ text }) => text);
 
     expect(actual.slice(0, 10)).toEqual([
@@ -64,17 +64,19 @@ describe('planDueSummaries', () => {
   });
 
   it('starts at 07:00 today while that is still ahead', () => {
-    expect(planSummaries([], { now: BEFORE_DAWN })[0]?.at).toEqual(new Date(2027, 2, 10, 7));
+    expect(planSummaries([], { now: BEFORE_SUMMARY_HOUR })[0]?.at).toEqual(
+      new Date(2027, 2, 10, 7),
+    );
   });
 
   it("starts tomorrow once the server's summary for today has arrived", () => {
-    const [actual] = planSummaries([], { now: BEFORE_DAWN, hasServerSummary: true });
+    const [actual] = planSummaries([], { now: BEFORE_SUMMARY_HOUR, hasServerSummary: true });
 
     expect(actual?.at).toEqual(new Date(2027, 2, 11, 7));
   });
 
   it("uses the identifier of the server's summary for the same day", () => {
-    const [actual] = planSummaries([], { now: BEFORE_DAWN });
+    const [actual] = planSummaries([], { now: BEFORE_SUMMARY_HOUR });
 
     expect(actual?.identifier).toBe(getAlertIdentifier(createAlert('due_summary', NOON)));
   });

@@ -23,8 +23,11 @@ it('treats one instant with two offsets as equal', () => {
   expect(compareTimestamps(EARLIER, '2027-03-15T11:00:00.000+01:00')).toBe(0);
 });
 
-it('returns the earlier or the later of two timestamps, in milliseconds', () => {
+it('returns the earlier of two timestamps, in milliseconds', () => {
   expect(getEarlierTimestamp(LATER, EARLIER)).toBe('2027-03-15T10:00:00.000Z');
+});
+
+it('returns the later of two timestamps, in milliseconds', () => {
   expect(getLaterTimestamp(LATER, EARLIER)).toBe('2027-03-15T10:00:00.500Z');
 });
 

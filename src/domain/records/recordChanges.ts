@@ -1,4 +1,5 @@
 import type { FarmRecords, RecordChanges } from './farmRecords';
+import type { NetEvent } from '../../generated/zod.gen';
 
 export function countRows(changes: RecordChanges): number {
   return Object.values(changes).reduce((rowCount, rows) => rowCount + rows.length, 0);
@@ -18,6 +19,10 @@ export function listRowsWithoutEvents(records: FarmRecords): RecordChanges {
   };
 }
 
+export function listAllEvents(records: FarmRecords): NetEvent[] {
+  return [...records.eventsByNetId.values()].flat();
+}
+
 export function listRows(records: FarmRecords): RecordChanges {
-  return { ...listRowsWithoutEvents(records), events: [...records.eventsByNetId.values()].flat() };
+  return { ...listRowsWithoutEvents(records), events: listAllEvents(records) };
 }

@@ -14,7 +14,7 @@ import type { AppThunk } from '../createStore';
 import { selectRecords } from '../selectors';
 import { requireSession } from '../session/MemberSession';
 
-function buildFromDrafts(drafts: readonly OperationDraft[]): AppThunk<Operation[]> {
+function buildMemberOperations(drafts: readonly OperationDraft[]): AppThunk<Operation[]> {
   return (_dispatch, getState, extra) => {
     const { clock, createId } = extra.services;
     const now = toTimestamp(correctDeviceTime(clock.getTime(), getState().cache.syncTime));
@@ -33,7 +33,7 @@ export function enqueueOperations(
   return async (dispatch, _getState, extra) => {
     const { outboxQueue, outboxStorage, syncLoop } = requireSession(extra);
     return outboxQueue.run(async () => {
-      const operations = dispatch(buildFromDrafts(drafts));
+      const operations = dispatch(buildMemberOperations(drafts));
       const entries = operations.map((operation) => ({
         sequence: outboxStorage.allocateSequence(),
         operation,
@@ -57,7 +57,7 @@ export function enqueueOperation(draft: OperationDraft): AppThunk {
 export function checkOperation(draft: OperationDraft): AppThunk<RuleError | undefined> {
   return (dispatch) => {
     try {
-      dispatch(buildFromDrafts([draft]));
+      dispatch(buildMemberOperations([draft]));
       return undefined;
     } catch (error) {
       if (error instanceof RuleError) return error;

@@ -38,10 +38,10 @@ function openSession(credentials: Credentials): AppThunk {
       signal: abortController.signal,
       onSessionEnd: (reason) => void dispatch(endSession(reason)),
     });
-    const parts = { api, cacheStorage, outboxStorage, outboxQueue: new SerialQueue() };
-    const syncLoop = new SyncLoop({ ...parts, memberId, services, dispatch, getState });
+    const dependencies = { api, cacheStorage, outboxStorage, outboxQueue: new SerialQueue() };
+    const syncLoop = new SyncLoop({ ...dependencies, memberId, services, dispatch, getState });
     extra.session = {
-      ...parts,
+      ...dependencies,
       credentials,
       abortController,
       syncLoop,

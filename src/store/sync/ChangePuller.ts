@@ -2,6 +2,7 @@ import { AdaptiveSize } from './AdaptiveSize';
 import type { SyncContext } from './SyncContext';
 import { pullProgressed } from './syncSlice';
 import { ApiError } from '../../api/errors';
+import { MAX_PAGE_SIZE } from '../../api/limits';
 import type { SlicedSyncPage } from '../../api/readSyncPage';
 import {
   EMPTY_RECORDS,
@@ -15,8 +16,6 @@ import { EMPTY_MANIFEST, type Manifest } from '../cache/CacheStorage';
 import { IdPool } from '../cache/IdPool';
 import type { SyncTime } from '../cache/SyncTime';
 import { selectAcceptedEntries } from '../outbox/outboxSlice';
-
-const MAX_PAGE_SIZE = 5000;
 
 /** Pages that screens cannot see yet, because an event can arrive before its net. */
 interface StagedPull {

@@ -2,11 +2,11 @@ import { AdaptiveSize } from './AdaptiveSize';
 import { saveEntries, storeRejections } from './outboxUpdates';
 import type { SyncContext } from './SyncContext';
 import { ApiError } from '../../api/errors';
+import { MAX_BATCH_SIZE } from '../../api/limits';
 import type { ErrorResponse, Net } from '../../generated/zod.gen';
 import type { OutboxEntry } from '../outbox/OutboxEntry';
 import { entriesChanged, selectPendingEntries } from '../outbox/outboxSlice';
 
-const MAX_BATCH_SIZE = 500;
 const MAX_ATTEMPTS = 10;
 /** The statuses with which the API decides on an operation. Any other failure is retried. */
 const DECISION_STATUSES = [400, 403, 409, 413, 422];

@@ -1,5 +1,5 @@
 import type { GeneratedRequest } from './RequestGenerator';
-import type { HttpResponse } from '../../../dev/seed/ApiCaller';
+import type { ApiResponse } from '../../../dev/server/state';
 import { sortNaturally } from '../../../src/domain/naturalSort';
 import { toTimestamp } from '../../../src/domain/timestamps';
 import {
@@ -86,7 +86,7 @@ export class ComparedFarm {
     return this.normalizeRecords(page.records);
   }
 
-  private parseResponse({ status, body }: HttpResponse): ComparedResult {
+  private parseResponse({ status, body }: ApiResponse): ComparedResult {
     const result = zOperationResult.parse({ ...(body as object), status });
     const { records } = zOperationResponse.parse(body);
     return { ...this.normalizeResult(result), records: records && this.normalizeRecords(records) };

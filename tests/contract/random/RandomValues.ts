@@ -1,7 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { SeededRandom } from '../../../dev/seed/SeededRandom';
 import { toTimestamp } from '../../../src/domain/timestamps';
 
-const MINUTE_MS = 60_000;
 // A run crosses the start of summer time in the organisation's time zone.
 const START_MS = Date.parse('2024-03-25T08:00:00Z');
 export const FUTURE_TIMESTAMP = '2099-01-01T00:00:00Z';
@@ -24,13 +25,15 @@ export class RandomValues extends SeededRandom {
 
   /** Returns the new time. A step of 0 gives two operations the same timestamp. */
   advanceClock(): string {
-    this.clockMs += this.pickItem([0, 10, 20, 60]) * MINUTE_MS;
+    this.clockMs += this.pickItem([0, 10, 20, 60]) * millisecondsInMinute;
     return toTimestamp(this.clockMs);
   }
 
   /** Up to two days before the clock, sometimes with an offset and more digits than are stored. */
   getPastTimestamp(): string {
-    const timestamp = toTimestamp(this.clockMs - this.getInteger(0, 288) * 10 * MINUTE_MS);
+    const timestamp = toTimestamp(
+      this.clockMs - this.getInteger(0, 288) * 10 * millisecondsInMinute,
+    );
     return this.getBoolean(20) ? timestamp.replace('.000Z', '.120999+02:00') : timestamp;
   }
 

@@ -10,14 +10,13 @@ import {
   dropDatabase,
 } from '../../../dev/backend/databases';
 import { readDatabaseUrl } from '../../../dev/backend/databaseUrl';
-import { spawnGoServer } from '../../../dev/backend/goServer';
 import { Mailbox } from '../../../dev/backend/Mailbox';
+import { spawnTestServer } from '../../support/servers';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
 /** The Go server, with a database that a test can disconnect, dump and restore. */
 export async function startProxiedGoServer() {
-  const variables: NodeJS.Dict<string> = process.env;
   const { addMail, readVerificationCode } = new Mailbox();
   const jwtSecret = randomBytes(32).toString('hex');
   const databaseUrl = await createTemporaryDatabase(readDatabaseUrl());
@@ -29,11 +28,9 @@ export async function startProxiedGoServer() {
   proxiedUrl.host = proxy.address;
 
   const spawnServer = (listenAddress: string) =>
-    spawnGoServer({
-      databaseUrl: proxiedUrl.href,
-      binaryPath: variables.NETLOFT_SERVER_BINARY,
-      env: { AUTH_RATE_LIMIT: '1000000', JWT_SECRET: jwtSecret, LISTEN_ADDRESS: listenAddress },
-      onMail: addMail,
+    spawnTestServer(proxiedUrl.href, addMail, {
+      JWT_SECRET: jwtSecret,
+      LISTEN_ADDRESS: listenAddress,
     });
   let server = await spawnServer(`${LOOPBACK_HOST}:0`);
   const { baseUrl } = server;

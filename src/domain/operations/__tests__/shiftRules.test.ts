@@ -6,7 +6,7 @@ const SHIFT_ID = '00000000-0000-4000-8000-0000000000b1';
 const EARLIER_IN_AT = '2026-06-10T04:00:00.000Z';
 const IN_AT = '2026-06-10T05:00:00.000Z';
 const OUT_AT = '2026-06-10T13:00:00.000Z';
-const FUTURE = '2099-01-01T00:00:00.000Z';
+const FUTURE_TIMESTAMP = '2099-01-01T00:00:00.000Z';
 
 let farm: RuleFixture;
 beforeEach(() => {
@@ -44,7 +44,7 @@ describe('shift.clock_in', () => {
   });
 
   it('clamps a future time to now', () => {
-    clockIn({ at: FUTURE });
+    clockIn({ at: FUTURE_TIMESTAMP });
 
     expect(getShift()?.inAt).toBe(NOW);
   });
@@ -82,7 +82,7 @@ describe('shift.clock_out', () => {
   });
 
   it.each([
-    [FUTURE, NOW],
+    [FUTURE_TIMESTAMP, NOW],
     [EARLIER_IN_AT, IN_AT],
   ])('clamps %s to %s', (at, expected) => {
     clockIn();

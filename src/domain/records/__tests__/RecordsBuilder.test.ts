@@ -55,7 +55,7 @@ it('replaces an event by id, and keeps the others', () => {
   expect(getNetEvents(actual, net.id)).toEqual([wash, voidedRepair]);
 });
 
-it("forgets a net's previous code and tag", () => {
+it("removes a net's previous code and tag from the indexes", () => {
   const actual = mergeRecords(createBase(), { nets: [{ ...net, code: 'N-3', tagUid: undefined }] });
 
   expect(findNetByCode(actual, net.code)).toBeUndefined();
@@ -75,7 +75,7 @@ it('follows a code and a tag that two nets swapped within one page', () => {
   expect(findNetByTagUid(actual, TAG_UID)?.id).toBe(otherNet.id);
 });
 
-it('places a backdated event before the later ones', () => {
+it('inserts a backdated event before the later ones', () => {
   const backdatedEvent = createTestEvent({ at: '2000-01-01T10:00:00Z' });
 
   const actual = mergeRecords(createBase(), { events: [backdatedEvent] });

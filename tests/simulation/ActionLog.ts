@@ -19,7 +19,7 @@ export function getActionKey(memberId: string, { op, payload }: OperationDraft):
 }
 
 /** What the users did and what the server accepted, recorded outside the code under test. */
-export class ActionLedger {
+export class ActionLog {
   readonly actions: UserAction[] = [];
   readonly discardedKeys: string[] = [];
   readonly unexpectedErrors: unknown[] = [];
