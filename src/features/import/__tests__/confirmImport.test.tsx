@@ -83,6 +83,7 @@ describe('with no connection', () => {
     act(() => phone.network.setOffline(false));
 
     expect(await screen.findByText('The server refused 1 net.')).toBeOnTheScreen();
+    expect(await screen.findByText('Refused nets are kept under Not sent.')).toBeOnTheScreen();
   });
 });
 

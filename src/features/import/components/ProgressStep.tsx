@@ -57,6 +57,9 @@ export function ProgressStep({ fileName, plan, importRun }: ProgressStepProps) {
       return <EmptyView icon="cloud-upload-outline" title={title} message={message} />;
     }
     const title = `${formatCount(sentCount, 'net')} imported`;
+    if (rejectedCount > 0) {
+      return <ErrorView title={title} message="Refused nets are kept under Not sent." />;
+    }
     const message = needsTags
       ? 'Next, link a tag to each net. Until then, your crew can type its code.'
       : 'The import is finished.';
