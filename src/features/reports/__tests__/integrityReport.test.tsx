@@ -48,6 +48,16 @@ describe('the form', () => {
     expect(screen.getByRole('button', { name: 'Preview report' })).toBeDisabled();
   });
 
+  it('preselects the first site that has nets', async () => {
+    const payload = { id: randomUUID(), name: 'Aukra' };
+    await farm.sendOperations('manager', [{ op: 'site.create', payload }]);
+    await renderAppAs(farm, 'manager');
+
+    await openFromMore('Reports');
+
+    expect(await screen.findByRole('button', { name: 'Site: Frøya' })).toBeOnTheScreen();
+  });
+
   it('offers no export for a site without nets', async () => {
     const payload = { id: randomUUID(), name: 'Hitra' };
     await farm.sendOperations('manager', [{ op: 'site.create', payload }]);

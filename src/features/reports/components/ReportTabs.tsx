@@ -53,5 +53,5 @@ export function ReportTabs({ report }: { report: IntegrityReport }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: theme.space.lg, paddingVertical: theme.space.sm },
+  tabs: { padding: theme.space.lg, paddingBottom: theme.space.md },
 });

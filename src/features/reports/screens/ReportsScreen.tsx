@@ -8,16 +8,20 @@ import { toCalendarDate } from '../../../domain/calendarDates';
 import { getDateRangePresets } from '../../../domain/dateRanges';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
-import { selectSites } from '../../../store/selectors';
+import { selectNets, selectSites } from '../../../store/selectors';
 
 const TITLE = 'Reports';
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
   const now = useNow();
   const sites = useAppSelector(selectSites);
+  const nets = useAppSelector(selectNets);
   const [selectedSiteId, setSelectedSiteId] = useState<string>();
   const [range, setRange] = useState(() => getDateRangePresets(now)['Last 12 months']);
-  const site = sites.find(({ id }) => id === selectedSiteId) ?? sites[0];
+  const site =
+    sites.find(({ id }) => id === selectedSiteId) ??
+    sites.find(({ id }) => nets.some(({ siteId }) => siteId === id)) ??
+    sites[0];
 
   if (!site) {
     return (
