@@ -41,6 +41,20 @@ it('shows what the net is, where it is and where it came from', async () => {
   expect(expected.filter((text) => screen.queryByText(text))).toEqual(expected);
 });
 
+it('warns of a deployment that was not applied', async () => {
+  const { farm, net } = await openProfile('manager', { status: 'in_repair' });
+
+  await farm.createEvent('diver', {
+    netId: net.id,
+    type: 'status_change',
+    statusAction: 'deploy',
+    toLocationId: farm.locationIds.cage,
+    isHistoryOnly: true,
+  });
+
+  expect(await screen.findByText('This net may be in the water')).toBeOnTheScreen();
+});
+
 it('shows the next due date', async () => {
   await openProfile('diver', { initialTestAt: INITIAL_TEST_AT, testIntervalDays: 10 });
 
