@@ -7,6 +7,10 @@ function describeHoles(holeCount: number): string {
   return holeCount === 0 ? 'No holes' : formatCount(holeCount, 'hole');
 }
 
+function describeRepairNote({ type, repairNote }: NetEvent): string | undefined {
+  return type === 'inspection' && repairNote ? `Patch: ${repairNote}` : repairNote;
+}
+
 /** What `describeEvent` leaves out, such as "3 holes · Patched the base". It can be empty. */
 export function summariseEventDetails(
   event: NetEvent,
@@ -20,7 +24,7 @@ export function summariseEventDetails(
     minimumStrengthKg > 0 && describeMinimumStrength(minimumStrengthKg),
     holesFound !== undefined && describeHoles(holesFound),
     event.dosage,
-    event.repairNote,
+    describeRepairNote(event),
     event.note,
   ]
     .filter(Boolean)

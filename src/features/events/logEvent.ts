@@ -1,6 +1,7 @@
+import { describeEvent } from '../../domain/describeEvent';
 import { EVENT_TYPE_LABELS } from '../../domain/labels';
 import { createEventDraft, type EventDraft } from '../../domain/operations/drafts';
-import { listNetTasks } from '../../domain/records/queries';
+import { getNetEvents, listNetTasks } from '../../domain/records/queries';
 import type { AppThunk } from '../../store/createStore';
 import { enqueueOperations } from '../../store/outbox/outboxThunks';
 import { selectRecords } from '../../store/selectors';
@@ -9,7 +10,11 @@ import { selectRecords } from '../../store/selectors';
 export function logEvent(draft: EventDraft): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
     const [operation] = await dispatch(enqueueOperations([createEventDraft(draft)]));
-    const hasCompletedTask = listNetTasks(selectRecords(getState()), draft.netId).some(
+    const records = selectRecords(getState());
+    const event = getNetEvents(records, draft.netId).find(({ id }) => id === operation?.payload.id);
+    if (event?.type === 'strength_test') return describeEvent(event, records.locations);
+
+    const hasCompletedTask = listNetTasks(records, draft.netId).some(
       ({ doneEventId }) => doneEventId === operation?.payload.id,
     );
     const message = `${EVENT_TYPE_LABELS[draft.type]} saved`;

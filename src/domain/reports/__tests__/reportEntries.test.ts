@@ -88,3 +88,17 @@ it('lists a voided entry apart from the work, with its reason', () => {
     voidedEntries: [{ voidText: 'Voided by Maren Holm on 30 Jun 2026, 06:00. Reason: Wrong net' }],
   });
 });
+
+it("labels an inspection's repairNote as a patch", () => {
+  const fixture = new RuleFixture();
+  fixture.logEvent({
+    type: 'inspection',
+    at: IN_RANGE_AT,
+    holesFound: 3,
+    repairNote: 'North side',
+  });
+
+  const actual = buildTestReport(fixture.records);
+
+  expect(actual.workEntries).toMatchObject([{ details: '3 holes · Patch: North side' }]);
+});

@@ -35,6 +35,14 @@ it('fails a result of "45,5" against a minimum of 60', async () => {
   });
 });
 
+it('says that a saved test passed', async () => {
+  await openProfile('workshop', WITH_MINIMUM);
+
+  await submitStrengthTest('70');
+
+  expect(await screen.findByText('Tested at 70 kg · Passed')).toBeOnTheScreen();
+});
+
 it('spells out a failure before it is saved', async () => {
   await openProfile('workshop', WITH_MINIMUM);
 
