@@ -9,3 +9,13 @@ export const selectInventoryEntries = createSelector(
   selectNets,
   listInventoryEntries,
 );
+
+/** Without the sites that have no location, where there is nothing to count. */
+export const selectStockTakeEntries = createSelector(
+  selectInventoryEntries,
+  selectLocations,
+  (entries, locations) => {
+    const siteIds = new Set(locations.map(({ siteId }) => siteId));
+    return entries.filter(({ site }) => siteIds.has(site.id));
+  },
+);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
@@ -26,6 +28,18 @@ async function startStockTake(locationName = 'Store A') {
   await pressButton(new RegExp(`^${locationName}`));
   return { farm, phone, storedNet, misplacedNet, deployedNet };
 }
+
+it('omits a site that has no location', async () => {
+  const farm = await createFarm();
+  const payload = { id: randomUUID(), name: 'Aukra' };
+  await farm.sendOperations('manager', [{ op: 'site.create', payload }]);
+  await renderAppAs(farm, 'logistics');
+
+  await openFromMore('Stock-take');
+
+  await screen.findByText('Frøya');
+  expect(screen.queryByText('Aukra')).toBeNull();
+});
 
 it.each([
   ['Found: 1', 'N-001'],

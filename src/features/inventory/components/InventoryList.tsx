@@ -4,19 +4,18 @@ import { useSyncRefreshControl } from '../../../components/hooks/useSyncRefreshC
 import { CardList, EmptyView } from '../../../components/ui';
 import type { InventoryEntry } from '../../../domain/inventory';
 import { useAppNavigation } from '../../../navigation/routes';
-import { useAppSelector, useSession } from '../../../store/hooks';
-import { selectInventoryEntries } from '../inventorySelectors';
+import { useSession } from '../../../store/hooks';
 
 interface InventoryListProps {
+  entries: readonly InventoryEntry[];
   renderEntry: (entry: InventoryEntry) => ReactElement;
 }
 
 /** Each site, followed by its locations. */
-export function InventoryList({ renderEntry }: InventoryListProps) {
+export function InventoryList({ entries, renderEntry }: InventoryListProps) {
   const navigation = useAppNavigation();
   const { isManager } = useSession();
   const refreshControl = useSyncRefreshControl();
-  const entries = useAppSelector(selectInventoryEntries);
   const hasLocations = entries.some(({ location }) => location !== undefined);
   const addAction = { label: 'Add locations', onPress: () => navigation.navigate('Sites') };
 

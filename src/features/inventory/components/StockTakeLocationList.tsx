@@ -2,9 +2,13 @@ import { InventoryList } from './InventoryList';
 import { LOCATION_KIND_ICONS } from '../../../components/icons';
 import { LinkRow, RowGroup, SectionHeading } from '../../../components/ui';
 import type { InventoryEntry } from '../../../domain/inventory';
+import { useAppSelector } from '../../../store/hooks';
 import { formatNetCount } from '../formatNetCount';
+import { selectStockTakeEntries } from '../inventorySelectors';
 
 export function StockTakeLocationList({ onSelect }: { onSelect: (locationId: string) => void }) {
+  const entries = useAppSelector(selectStockTakeEntries);
+
   function renderEntry({ site, location, netCount }: InventoryEntry) {
     if (!location) return <SectionHeading title={site.name} />;
     return (
@@ -18,5 +22,5 @@ export function StockTakeLocationList({ onSelect }: { onSelect: (locationId: str
       </RowGroup>
     );
   }
-  return <InventoryList renderEntry={renderEntry} />;
+  return <InventoryList entries={entries} renderEntry={renderEntry} />;
 }

@@ -10,9 +10,11 @@ import { selectNets, selectSites } from '../../../store/selectors';
 import { InventoryList } from '../components/InventoryList';
 import { LocationInventoryCard } from '../components/LocationInventoryCard';
 import { SiteInventoryCard } from '../components/SiteInventoryCard';
+import { selectInventoryEntries } from '../inventorySelectors';
 
 export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
   const { member } = useSession();
+  const entries = useAppSelector(selectInventoryEntries);
   const netCount = useAppSelector((state) => selectNets(state).length);
   const siteCount = useAppSelector((state) => selectSites(state).length);
 
@@ -42,7 +44,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
       headerActions={canLogEvent(member.role, 'move') ? [stockTakeAction] : []}
       isScrollable={false}
     >
-      <InventoryList renderEntry={renderEntry} />
+      <InventoryList entries={entries} renderEntry={renderEntry} />
     </DetailScreenLayout>
   );
 }
