@@ -59,7 +59,7 @@ export const NetCard = memo(function NetCard({
             <StatusBadge status={net.status} />
           )}
         </View>
-        <ThemedText font="small" color="textSecondary">
+        <ThemedText font="small" color="textSecondary" numberOfLines={4}>
           {description}
         </ThemedText>
         {nextDueText !== undefined && (

@@ -29,18 +29,19 @@ export function TagLinkPanel({ net, linker, isContinuous, isPaused = false }: Ta
 
   return (
     <>
+      <LinkFailureBanner linker={linker} />
       <Card accessible aria-live="polite" style={styles.card}>
         <ThemedText font="smallBold" color="accent" isCentered>
           Scan a tag for
         </ThemedText>
-        <ThemedText font="display" color="accentDark" isCentered>
+        {/* This font is already twice the size of body text. */}
+        <ThemedText font="display" color="accentDark" isCentered maxFontSizeMultiplier={1}>
           {net.code}
         </ThemedText>
-        <ThemedText font="small" color="textSecondary" isCentered>
+        <ThemedText font="small" color="textSecondary" isCentered numberOfLines={4}>
           {net.name ? `${net.name} · ${locationText}` : locationText}
         </ThemedText>
       </Card>
-      <LinkFailureBanner linker={linker} />
       <ScanTarget session={session} />
       {linker.replacement && <ReplaceTagSheet net={linker.replacement.net} linker={linker} />}
     </>
