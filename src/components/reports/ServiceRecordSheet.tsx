@@ -18,19 +18,20 @@ export function ServiceRecordSheet({ net, onClose }: { net: Net; onClose: () => 
   const records = useAppSelector(selectRecords);
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const metadata = useReportMetadata();
+  // This sheet stays open: on iOS, closing it under the share sheet leaves it blocking touches.
   const share = useAsyncAction(async () => {
     const record = buildServiceRecord(records, net, getDayNumber(new Date(metadata.createdAtMs)));
     await fileGateway.sharePdf(
       formatServiceRecordFileName(net.code, metadata.createdAtMs),
       formatServiceRecordHtml(record, metadata, theme),
     );
-    onClose();
   });
   return (
     <ConfirmationSheet
       title="Service record"
       message="Share this net’s identity, origin and full history as an A4 PDF."
       confirmLabel="Export PDF"
+      cancelLabel="Done"
       isConfirmDisabled={!isHistoryLoaded}
       isBusy={share.isBusy}
       errorMessage={share.errorMessage}
