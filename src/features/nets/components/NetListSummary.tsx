@@ -15,15 +15,13 @@ export function NetListSummary({ countText, actions }: NetListSummaryProps) {
       <ThemedText aria-live="polite" font="smallBold" color="textSecondary" style={styles.count}>
         {countText}
       </ThemedText>
-      <View style={styles.row}>
-        {actions.map(({ label, onPress }) => (
-          <TouchTarget key={label} label={label} onPress={onPress} style={styles.action}>
-            <ThemedText font="smallBold" color="accent">
-              {label}
-            </ThemedText>
-          </TouchTarget>
-        ))}
-      </View>
+      {actions.map(({ label, onPress }) => (
+        <TouchTarget key={label} label={label} onPress={onPress} style={styles.action}>
+          <ThemedText font="smallBold" color="accent">
+            {label}
+          </ThemedText>
+        </TouchTarget>
+      ))}
     </View>
   );
 }
@@ -32,7 +30,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    maxWidth: '100%',
     alignItems: 'center',
     columnGap: theme.space.lg,
     minHeight: theme.size.control,
