@@ -6,7 +6,6 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { withAndroidLightTheme } from './plugins/withAndroidLightTheme';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize';
-import { withIosSceneLifecycle } from './plugins/withIosSceneLifecycle';
 import { theme } from './src/theme/theme';
 
 const APPLICATION_ID = 'app.netloft';
@@ -65,6 +64,8 @@ const LIBRARY_PLUGINS: ExpoConfig['plugins'] = [
       motionUsagePermission: 'Netloft does not read or store your motion activity.',
     },
   ],
+  // An app built with Xcode 27 crashes at launch unless it uses UIKit's scene life cycle.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ['expo-notifications', { icon: './assets/notification-icon.png', color: theme.color.accent }],
   // Its backup rules also keep the outbox out of phone-to-phone transfers, which ignore allowBackup.
   ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
@@ -131,6 +132,5 @@ export default function createConfig(): ExpoConfig {
     plugins: LIBRARY_PLUGINS,
     extra: { apiBaseUrl: readApiBaseUrl() },
   };
-  const androidConfig = withAndroidLightTheme(withAsyncStorageSize(config, { sizeMb: 256 }));
-  return withIosSceneLifecycle(androidConfig);
+  return withAndroidLightTheme(withAsyncStorageSize(config, { sizeMb: 256 }));
 }

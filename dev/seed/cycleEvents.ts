@@ -34,7 +34,7 @@ function createInspection({ random }: NetHistory): EventInput {
     : {
         type: 'inspection',
         holesFound: random.getInteger(1, 3),
-        repairNote: `Patched at ${random.getInteger(3, 14)} m depth`,
+        repairNote: `At ${random.getInteger(3, 14)} m depth`,
       };
 }
 

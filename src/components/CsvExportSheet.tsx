@@ -16,15 +16,16 @@ interface CsvExportSheetProps {
 export function CsvExportSheet({ subject, countText, buildCsv, onClose }: CsvExportSheetProps) {
   const { fileGateway } = useServices();
   const getNow = useGetNow();
+  // The user closes this sheet: on iOS, sharing can resolve while the share sheet still covers it.
   const share = useAsyncAction(async () => {
     await fileGateway.shareCsv(`Netloft ${subject} ${toCalendarDate(getNow())}.csv`, buildCsv());
-    onClose();
   });
   return (
     <ConfirmationSheet
       title={`Export ${subject}`}
       message={`Share the ${countText} in this list as a CSV file, which opens in any spreadsheet.`}
       confirmLabel="Share CSV"
+      cancelLabel="Done"
       isBusy={share.isBusy}
       errorMessage={share.errorMessage}
       onConfirm={share.run}

@@ -24,7 +24,16 @@ export function convertCalendarDateToTimestamp(date: CalendarDate, now: Date): s
   return instant.toISOString();
 }
 
+function createDayFormat(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    // Hermes knows only the zones of the phone's system. The phone's own zone is the nearest match.
+    return new Intl.DateTimeFormat('en');
+  }
+}
+
 export function isSameDayInTimeZone(left: string, right: string, timeZone: string): boolean {
-  const dayFormat = new Intl.DateTimeFormat('en', { timeZone });
+  const dayFormat = createDayFormat(timeZone);
   return dayFormat.format(new Date(left)) === dayFormat.format(new Date(right));
 }

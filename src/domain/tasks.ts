@@ -2,7 +2,7 @@ import { format } from 'date-fns';
 
 import { parseCalendarDate } from './calendarDates';
 import { getDayNumber } from './dueDates';
-import { formatCount, formatDate } from './format';
+import { formatCount, formatShortCalendarDate } from './format';
 import { EVENT_TYPE_LABELS } from './labels';
 import { canBeAssigned } from './operations/taskRules';
 import type { FarmRecords } from './records/farmRecords';
@@ -61,7 +61,7 @@ export function formatTaskTitle(task: Task, net: Net): string {
 }
 
 export function describeDueDate(task: Task): string {
-  return `Due ${formatDate(parseCalendarDate(task.dueDate))}`;
+  return `Due ${formatShortCalendarDate(task.dueDate)}`;
 }
 
 /** Such as "Mon 15 March 2027". */

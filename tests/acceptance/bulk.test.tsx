@@ -52,8 +52,7 @@ it('names the one deployed net of 20 with its reason, before the confirmation', 
 
   expect(screen.getByRole('heading', { name: '1 net cannot be stored' })).toBeOnTheScreen();
   expect(screen.getByRole('alert', { name: /Deployed\. Recover first/ })).toHaveTextContent(
-    // A word joiner keeps the code on one line.
-    /N-\u2060?020/,
+    /N-020/,
   );
 });
 

@@ -7,8 +7,6 @@ import { chooseOption, pressButton, typeText } from './userActions';
 import type { AccountFields } from '../../dev/seed/accountFlows';
 import type { Role } from '../../src/generated/zod.gen';
 
-export { updateMember };
-
 /** Promotes another member first, because the last manager cannot be demoted. */
 export async function demoteManager(farm: TestFarm): Promise<void> {
   await updateMember(farm, 'workshop', { role: 'manager' });

@@ -5,17 +5,10 @@ import type { Net } from '../../generated/zod.gen';
 import { Banner, CardList, Sheet, ThemedText } from '../ui';
 
 const MAX_INLINE_CODE_COUNT = 30;
-const WORD_JOINER = '\u2060';
 
 interface NetCodesBannerProps extends Pick<ComponentProps<typeof Banner>, 'tone' | 'icon'> {
   title: string;
   nets: readonly Net[];
-}
-
-/** A code that follows another moves to the next line whole, and does not break at its hyphen. */
-function joinCodes([firstCode, ...followingCodes]: readonly string[]): string {
-  const unbreakableCodes = followingCodes.map((code) => code.replaceAll('-', `-${WORD_JOINER}`));
-  return [firstCode, ...unbreakableCodes].join(', ');
 }
 
 /** Names each of `nets`. A long list continues in a sheet of its own. */
@@ -33,7 +26,7 @@ export function NetCodesBanner({ nets, ...bannerProps }: NetCodesBannerProps) {
     <>
       <Banner
         {...bannerProps}
-        message={joinCodes(codes) + (isTruncated ? '…' : '')}
+        message={codes.join(', ') + (isTruncated ? '…' : '')}
         action={isTruncated ? showAllAction : undefined}
       />
       {isListOpen && (

@@ -16,7 +16,11 @@ export function KeyValueRow({ label, value, children }: KeyValueRowProps) {
     <View accessible style={styles.row}>
       <ThemedText color="textSecondary">{label}</ThemedText>
       <View style={styles.value}>
-        {value !== undefined && <ThemedText font="bodyBold">{value}</ThemedText>}
+        {value !== undefined && (
+          <ThemedText font="bodyBold" style={styles.valueText}>
+            {value}
+          </ThemedText>
+        )}
         {children}
       </View>
     </View>
@@ -33,4 +37,5 @@ const styles = StyleSheet.create({
     paddingVertical: theme.space.md,
   },
   value: { maxWidth: '100%', alignItems: 'flex-end', gap: theme.space.xs },
+  valueText: { maxWidth: '100%' },
 });

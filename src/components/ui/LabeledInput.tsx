@@ -45,6 +45,8 @@ export function LabeledInput({
           placeholderTextColor={theme.color.placeholder}
           secureTextEntry={isPassword && !isPasswordVisible}
           {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
+          // iOS keeps a multiline input above the keyboard only if it does not scroll by itself.
+          {...(inputProps.multiline && { scrollEnabled: false })}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {

@@ -32,7 +32,7 @@ export function OptionRow({ option, isSelected, onPress }: OptionControlProps) {
       <View style={styles.text}>
         <ThemedText font="bodyBold">{label}</ThemedText>
         {description ? (
-          <ThemedText font="small" color="textSecondary">
+          <ThemedText font="small" color="textSecondary" numberOfLines={4}>
             {description}
           </ThemedText>
         ) : null}
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: theme.color.card,
   },
   selected: { borderColor: theme.color.accent, backgroundColor: theme.tone.success.background },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -58,5 +58,5 @@ export function PickerButton({
 
 const styles = StyleSheet.create({
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
-  value: { flex: 1, paddingVertical: theme.space.sm },
+  value: { flex: 1, minWidth: 0, paddingVertical: theme.space.sm },
 });

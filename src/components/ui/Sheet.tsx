@@ -55,6 +55,7 @@ export function Sheet({ title, onClose, children, footer, isScrollable = true }:
             <ThemedText
               role="heading"
               font="heading2"
+              numberOfLines={5}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.fill}
             >

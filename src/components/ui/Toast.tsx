@@ -3,10 +3,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
-import { ThemedText } from './ThemedText';
+import { MAX_HEADER_FONT_SCALE, ThemedText } from './ThemedText';
 import { theme } from '../../theme/theme';
 
 const TOAST_DURATION_MS = 3000;
+/** Enough to cover a header's title and subtitle, so that neither shows cut through. */
+const HEADER_TEXT_HEIGHT = 64;
 
 type ShowToast = (message: string) => void;
 
@@ -39,9 +41,15 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.toast, { top: insets.top + theme.space.sm }]}>
+        <View style={[styles.toast, { top: insets.top + theme.space.xs }]}>
           <Icon name="checkmark-circle" color={theme.color.accentBorder} />
-          <ThemedText font="bodyBold" color="onAccent" style={styles.message}>
+          <ThemedText
+            font="bodyBold"
+            color="onAccent"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.message}
+          >
             {toast.message}
           </ThemedText>
         </View>
@@ -56,6 +64,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: theme.space.sm,
     right: theme.space.sm,
+    minHeight: HEADER_TEXT_HEIGHT,
     pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'center',
@@ -64,5 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.card,
     backgroundColor: theme.color.text,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -35,3 +35,10 @@ it.each([
 
   expect(actual).toBe(expected);
 });
+
+it('compares local days for a time zone that the phone does not know', () => {
+  const dayStart = new Date(2027, 2, 15, 0, 30).toISOString();
+  const dayEnd = new Date(2027, 2, 15, 23, 30).toISOString();
+
+  expect(isSameDayInTimeZone(dayStart, dayEnd, 'Unknown/Zone')).toBe(true);
+});

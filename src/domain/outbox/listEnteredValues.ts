@@ -1,7 +1,6 @@
 import { findRecordName, type NameSources } from './recordNames';
 import type { Operation } from '../../generated/zod.gen';
-import { parseCalendarDate } from '../calendarDates';
-import { formatCount, formatDate, formatDateTime } from '../format';
+import { formatCount, formatDate, formatDateTime, formatShortCalendarDate } from '../format';
 import { LOCATION_KIND_LABELS, ROLE_LABELS, STATUS_LABELS } from '../labels';
 import { formatDegrees } from '../shifts';
 import { TASK_STATUS_LABELS } from '../tasks';
@@ -31,7 +30,6 @@ const createLabelFormatter = (labels: Record<string, string>) => (text: string) 
 const formatKilograms = createUnitFormatter('kg');
 const formatMetres = createUnitFormatter('m');
 const formatDayCount = (text: string) => formatCount(Number(text), 'day');
-const formatDay = (text: string) => formatDate(parseCalendarDate(text));
 const formatCoordinate = (text: string) => formatDegrees(Number(text));
 const formatRecordName = (id: string, sources: NameSources) =>
   findRecordName(sources, id) ?? 'Unknown';
@@ -72,7 +70,7 @@ const FIELD_FORMATS: Record<FieldName, FieldFormat> = {
   manufacturer: { label: 'Manufacturer' },
   supplier: { label: 'Supplier' },
   serialNumber: { label: 'Serial number' },
-  purchaseDate: { label: 'Purchase date', formatValue: formatDay },
+  purchaseDate: { label: 'Purchase date', formatValue: formatShortCalendarDate },
 
   chemical: { label: 'Chemical' },
   dosage: { label: 'Dosage' },
@@ -85,7 +83,7 @@ const FIELD_FORMATS: Record<FieldName, FieldFormat> = {
   },
 
   assigneeId: { label: 'Assigned to', formatValue: formatRecordName },
-  dueDate: { label: 'Due', formatValue: formatDay },
+  dueDate: { label: 'Due', formatValue: formatShortCalendarDate },
 
   inAt: { label: 'Start', formatValue: formatDateTime },
   outAt: { label: 'Finish', formatValue: formatDateTime },

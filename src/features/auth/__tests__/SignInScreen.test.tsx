@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { submitSignIn, updateMember } from '../../../../tests/support/accountActions';
+import { submitSignIn } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { updateMember } from '../../../../tests/support/farmMembers';
 import { createPhone, renderApp, renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { pressButton, typeText } from '../../../../tests/support/userActions';

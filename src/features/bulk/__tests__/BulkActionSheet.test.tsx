@@ -108,7 +108,7 @@ it('names the nets in the order of their codes', async () => {
 
   await pressButton('Wash');
 
-  expect(screen.getByText('N-001, N-\u2060002')).toBeOnTheScreen();
+  expect(screen.getByText('N-001, N-002')).toBeOnTheScreen();
 });
 
 it('keeps the selection when the action cannot be stored', async () => {

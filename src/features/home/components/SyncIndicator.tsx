@@ -1,4 +1,5 @@
 import { formatDistanceStrict } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../../components/hooks/useNow';
@@ -11,11 +12,9 @@ import { selectPendingCount } from '../../../store/outbox/outboxSlice';
 import { selectSyncFailure } from '../../../store/sync/syncSlice';
 import { theme } from '../../../theme/theme';
 
-const MINUTE_MS = 60_000;
-
 function describeLastSync(serverTimeMs: number | undefined, now: Date): string {
   if (serverTimeMs === undefined) return 'Not synced yet';
-  if (now.getTime() - serverTimeMs < MINUTE_MS) return 'Synced just now';
+  if (now.getTime() - serverTimeMs < millisecondsInMinute) return 'Synced just now';
   return `Synced ${formatDistanceStrict(serverTimeMs, now, { addSuffix: true })}`;
 }
 

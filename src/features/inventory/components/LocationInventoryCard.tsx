@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: theme.space.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.sm, maxWidth: '100%' },
 });

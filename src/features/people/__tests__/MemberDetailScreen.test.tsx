@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectServerMember, updateMember } from '../../../../tests/support/accountActions';
+import { expectServerMember } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { updateMember } from '../../../../tests/support/farmMembers';
 import { createFarmShift } from '../../../../tests/support/farmShifts';
 import { createFarmTask } from '../../../../tests/support/farmTasks';
 import { renderAppAs } from '../../../../tests/support/renderApp';

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  submitInvitation,
-  submitInvitationCode,
-  updateMember,
-} from '../../../../tests/support/accountActions';
+import { submitInvitation, submitInvitationCode } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { updateMember } from '../../../../tests/support/farmMembers';
 import { createPhone, renderApp, renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
 import { createAccountFields } from '../../../../tests/support/testFarm';

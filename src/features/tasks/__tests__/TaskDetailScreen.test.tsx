@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { updateMember } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { updateMember } from '../../../../tests/support/farmMembers';
 import {
   createFarmTask,
   expectServerTask,

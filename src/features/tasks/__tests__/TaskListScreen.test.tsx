@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { demoteManager, updateMember } from '../../../../tests/support/accountActions';
+import { demoteManager } from '../../../../tests/support/accountActions';
 import { setUpFarmFactory } from '../../../../tests/support/farmFixture';
+import { updateMember } from '../../../../tests/support/farmMembers';
 import { createFarmTask, getDateInDays } from '../../../../tests/support/farmTasks';
 import { renderAppAs } from '../../../../tests/support/renderApp';
 import { startMemoryServer } from '../../../../tests/support/servers';
