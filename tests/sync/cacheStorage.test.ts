@@ -65,6 +65,19 @@ describe.each([
   });
 });
 
+it('keeps the nets across offline restarts while the history is unreadable', async () => {
+  const { app, farm, netId } = await createFixture('diver');
+  await farm.createEvent('workshop', { netId, type: 'treatment', chemical: 'Copper oxide' });
+  await app.runCycles();
+  app.services.network.setOffline(true);
+  await corruptCache(app, 'Copper oxide');
+
+  await app.restart();
+  await app.restart();
+
+  expect(app.records.nets.has(netId)).toBe(true);
+});
+
 it('keeps the cache when one read of a chunk fails', async () => {
   const { app, netId } = await createFixture('diver');
   const { storage, network } = app.services;

@@ -1,4 +1,3 @@
-import { HistoryLoadingView } from './HistoryLoadingView';
 import { useReportMetadata } from './useReportMetadata';
 import { getDayNumber } from '../../domain/dueDates';
 import { buildServiceRecord } from '../../domain/reports/buildServiceRecord';
@@ -9,6 +8,7 @@ import { selectIsHistoryLoaded } from '../../store/cache/cacheSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecords } from '../../store/selectors';
 import { theme } from '../../theme/theme';
+import { HistoryLoadingView } from '../events/HistoryLoadingView';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useServices } from '../hooks/useServices';
 import { ConfirmationSheet } from '../ui';

@@ -40,6 +40,8 @@ export const EMPTY_MANIFEST: Manifest = {
 export class CacheStorage {
   /** The last committed manifest. It is empty when everything must be pulled. */
   manifest = EMPTY_MANIFEST;
+  /** Also set when some of its chunks are unreadable. The others are all that an offline start has. */
+  private storedManifest = EMPTY_MANIFEST;
   private readonly chunks: ChunkStorage;
   private readonly manifestKey: string;
   private readonly syncTimeKey: string;
@@ -59,6 +61,7 @@ export class CacheStorage {
     const texts = await this.storage.getItems([this.manifestKey, this.syncTimeKey]);
     const manifest = parseStoredValue(manifestSchema, texts[0]) ?? EMPTY_MANIFEST;
     const syncTime = parseStoredValue(syncTimeSchema, texts[1]);
+    this.storedManifest = manifest;
     this.chunks.registerStoredKeys(storedKeys, [manifest.recordChunks, manifest.eventChunks]);
     const records = await this.readList(manifest.recordChunks, EMPTY_RECORDS);
     this.manifest = records ? manifest : EMPTY_MANIFEST;
@@ -92,6 +95,7 @@ export class CacheStorage {
     };
     await this.storage.setItem(this.manifestKey, JSON.stringify(manifest)).catch(throwStorageError);
     this.manifest = manifest;
+    this.storedManifest = manifest;
   }
 
   /** Kept outside the manifest, so that a pull with no changes writes only these few bytes. */
@@ -101,10 +105,10 @@ export class CacheStorage {
       .catch(throwStorageError);
   }
 
-  /** Keeps the chunks of the committed manifest and of `stagedManifest`. */
+  /** Keeps the chunks of the stored manifest and of `stagedManifest`. */
   removeUnreferencedChunks(stagedManifest = EMPTY_MANIFEST): Promise<void> {
     return this.chunks.removeUnreferencedChunks(
-      [this.manifest, stagedManifest].flatMap(({ recordChunks, eventChunks }) => [
+      [this.storedManifest, stagedManifest].flatMap(({ recordChunks, eventChunks }) => [
         recordChunks,
         eventChunks,
       ]),

@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { CsvExportSheet } from '../../../components/CsvExportSheet';
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
-import { EmptyView, LoadingView, type HeaderAction } from '../../../components/ui';
+import { HistoryLoadingView } from '../../../components/events/HistoryLoadingView';
+import { EmptyView, type HeaderAction } from '../../../components/ui';
 import {
   filterActivity,
   listLatestEvents,
@@ -74,7 +75,7 @@ export function ActivityLogScreen({ route }: ScreenProps<'ActivityLog'>) {
   if (!useAppSelector(selectIsHistoryLoaded)) {
     return (
       <DetailScreenLayout title={TITLE}>
-        <LoadingView message="Loading history…" />
+        <HistoryLoadingView />
       </DetailScreenLayout>
     );
   }

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
 import { getEventIcon } from '../../../components/events/eventAppearance';
 import { EventSentence } from '../../../components/events/EventSentence';
+import { HistoryLoadingView } from '../../../components/events/HistoryLoadingView';
 import {
   Button,
   EmptyView,
   IconCircle,
   LinkRow,
-  LoadingView,
   RowGroup,
   ThemedText,
 } from '../../../components/ui';
@@ -48,7 +48,7 @@ export function EventDetailScreen({ navigation, route }: ScreenProps<'EventDetai
             actions={[{ label: 'Open Not sent', onPress: () => navigation.replace('NotSent') }]}
           />
         ) : (
-          <LoadingView message="Loading history…" />
+          <HistoryLoadingView />
         )}
       </DetailScreenLayout>
     );

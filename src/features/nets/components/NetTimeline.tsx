@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { EventList } from '../../../components/events/EventList';
-import { EmptyView, LoadingView } from '../../../components/ui';
+import { HistoryLoadingView } from '../../../components/events/HistoryLoadingView';
+import { EmptyView } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/routes';
 import { selectIsHistoryLoaded } from '../../../store/cache/cacheSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -27,7 +28,7 @@ export function NetTimeline({ netId, header, refreshControl }: NetTimelineProps)
       message="Scans, moves and all work on this net will appear here."
     />
   ) : (
-    <LoadingView message="Loading history…" />
+    <HistoryLoadingView />
   );
   return (
     <EventList

@@ -24,7 +24,7 @@ import { DeactivateSheet } from '../components/DeactivateSheet';
 import { ReactivateSheet } from '../components/ReactivateSheet';
 import { selectMemberOpenTasks } from '../peopleSelectors';
 
-export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
+export function MemberDetailScreen({ route, navigation }: ScreenProps<'MemberDetail'>) {
   const { memberId } = route.params;
   const membersById = useAppSelector(selectMembersById);
   const openTasks = useAppSelector((state) => selectMemberOpenTasks(state, memberId));
@@ -39,7 +39,9 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
         <EmptyView
           icon="person-outline"
           title="Member not found"
-          message="Go back to People to see who is in your organisation."
+          tone="neutral"
+          message="This person is not in your organisation."
+          actions={[{ label: 'Show everyone', onPress: () => navigation.popTo('People') }]}
         />
       </DetailScreenLayout>
     );

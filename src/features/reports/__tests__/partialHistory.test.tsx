@@ -47,7 +47,9 @@ it('asks for a connection when the stored history is unreadable', async () => {
 
   finishRead({ isReadable: false });
 
-  expect(await screen.findByText(/^A report needs the whole history/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^This phone has to download the history again/),
+  ).toBeOnTheScreen();
 });
 
 it('exports no service record until the history has loaded', async () => {

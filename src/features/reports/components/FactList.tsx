@@ -34,6 +34,6 @@ export function FactList({ facts }: { facts: readonly ReportFact[] }) {
 const styles = StyleSheet.create({
   list: { gap: theme.space.xs },
   row: { flexDirection: 'row', columnGap: theme.space.sm },
-  label: { minWidth: '40%' },
+  label: { minWidth: '44%' },
   value: { flex: 1 },
 });

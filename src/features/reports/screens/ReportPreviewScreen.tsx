@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { DetailScreenLayout } from '../../../components/DetailScreenLayout';
+import { HistoryLoadingView } from '../../../components/events/HistoryLoadingView';
 import { useTodayNumber } from '../../../components/hooks/useNow';
-import { HistoryLoadingView } from '../../../components/reports/HistoryLoadingView';
 import { EmptyView, ErrorView } from '../../../components/ui';
 import { buildIntegrityReport } from '../../../domain/reports/buildIntegrityReport';
 import type { ScreenProps } from '../../../navigation/routes';

@@ -4,7 +4,7 @@ import { requestSync } from '../../store/sync/syncThunks';
 import { SYNC_FAILURE_TITLES } from '../syncFailureTitles';
 import { ErrorView, LoadingView } from '../ui';
 
-/** Replaces a report until the whole history is loaded. An unreadable history needs a sync. */
+/** Shown until the whole history is loaded. An unreadable history needs a sync. */
 export function HistoryLoadingView() {
   const dispatch = useAppDispatch();
   const failure = useAppSelector(selectSyncFailure);
@@ -13,7 +13,7 @@ export function HistoryLoadingView() {
   return (
     <ErrorView
       title={SYNC_FAILURE_TITLES[failure]}
-      message="A report needs the whole history, and this phone has to download it again."
+      message="This phone has to download the history again. You can still record work."
       actions={[{ label: 'Try again', onPress: () => void dispatch(requestSync()) }]}
     />
   );
