@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship only ES modules or Flow, so Babel must transform them.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -35,6 +37,10 @@ const BOTH_PLATFORM_TESTS = [
 module.exports = {
   globalSetup: '<rootDir>/tests/support/globalSetup.ts',
   testTimeout: 120_000,
+  // Each worker can run a Go server, and together they must stay within PostgreSQL's 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Each React Native test file leaves memory behind, so a worker is restarted past this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
