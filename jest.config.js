@@ -39,8 +39,9 @@ module.exports = {
   testTimeout: 120_000,
   // Each worker can run a Go server, and together they must stay within PostgreSQL's 100 connections.
   maxWorkers: Math.min(availableParallelism(), 4),
-  // Each React Native test file leaves memory behind, so a worker is restarted past this size.
-  workerIdleMemoryLimit: '1GB',
+  // Each React Native test file leaves memory behind, so a worker is restarted past this size. A
+  // larger heap can take longer to free than the 500 ms that Jest allows a worker to exit.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       displayName: 'node',
